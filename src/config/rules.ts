@@ -1,6 +1,7 @@
 import type {TechniqueId} from '../types/curriculum';
 
 export const QUESTIONS_PER_RUN = 10;
+export const AWKWARD_PER_TEST = 3;
 export const PASS_SCORE = 8;
 export const MAX_STARS = 3;
 
@@ -21,3 +22,13 @@ export const SPRINT_SEC = 60;
 
 export const ADVERT_GAP_MS = 3 * 60 * 1000;
 export const ADVERT_WAIT_MS = 2000;
+
+/** What My sum accepts. */
+export const MAX_SUM_LENGTH = 60;
+export const MAX_SUM_DIGITS = 8;
+
+// Android cannot read back a stored value of more than 1 or 2 MB.
+export const KEPT_ATTEMPTS = 2000;
+export const KEPT_RUNS = 500;
+/** Older runs are kept only if they are a date's first daily: 12 years of them. */
+export const KEPT_DAILIES = 4400;

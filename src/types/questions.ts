@@ -1,12 +1,15 @@
 import type {Board} from './board';
 import type {SlipId, TechniqueId} from './curriculum';
+import type {ExtraKey} from './keys';
 import type {Sum} from './sums';
-import type {Ink, Phrase, Span} from './text';
+import type {Ink, Phrase, Span, TextKey} from './text';
 
 export interface Solution {
   answer: number;
   /** Present on every division, even when it is 0. */
   remainder?: number;
+  /** The answer in full: a 16-digit square is too big for a number to hold. */
+  exact?: string;
 }
 
 /** A step's small sum: `left = value`. */
@@ -19,14 +22,22 @@ export interface Calculation {
 }
 
 export interface Step {
-  /** What to do. It never gives away the value of `calculation`. */
-  text: Phrase;
+  /** What to do, a sentence each. It leaves the value to `calculation`. */
+  text: Phrase[];
   calculation?: Calculation;
   /** The prompt's digits that this step uses, counting digits only. */
   highlight: number[];
-  /** The answer so far, with `_` for each place still unknown. */
+  /** The answer so far, with `_` for each part still unknown. */
   partialResult: string;
   board: Board;
+}
+
+export interface Working extends Solution {
+  /** The colour of each digit of the prompt, when it is highlighted. */
+  digitInks: Ink[];
+  /** The board before the first step. */
+  opening: Board;
+  steps: Step[];
 }
 
 export interface Slip {
@@ -35,17 +46,22 @@ export interface Slip {
   entry: string;
 }
 
-export interface Question extends Solution {
+/** How a sum is put to the learner. */
+export interface Wording {
+  /** Words that come before the prompt, as in "Digit sum of". */
+  lead?: TextKey;
+  prompt: string;
+  /** For prompts that do not say by themselves what is wanted. */
+  instruction?: TextKey;
+  extraKey?: ExtraKey;
+}
+
+export interface Question extends Wording, Working {
   techniqueId: TechniqueId;
+  /** 0 for a sum that was given, not drawn. */
   seed: number;
   sum: Sum;
-  prompt: string;
-  /** The colour of each digit of the prompt, when it is highlighted. */
-  digitInks: Ink[];
-  /** For prompts that do not say by themselves what is wanted. */
-  instruction?: Phrase;
-  /** The board before the first step. */
-  opening: Board;
-  steps: Step[];
+  /** Whether it has a carry, a padded zero or another catch. */
+  awkward: boolean;
   slips: Slip[];
 }

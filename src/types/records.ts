@@ -31,6 +31,11 @@ export interface Totals {
   lastSeenAt: string | null;
 }
 
+export interface Attempts {
+  recent: Attempt[];
+  folded: Partial<Record<TechniqueId, Totals>>;
+}
+
 export interface TestRun {
   id: string;
   /** Null for a Daily Challenge. */
@@ -51,6 +56,8 @@ export interface TechniqueProgress {
   passed: boolean;
   testUnlocked: boolean;
 }
+
+export type Progress = Record<TechniqueId, TechniqueProgress>;
 
 export interface Streak {
   current: number;
@@ -106,9 +113,9 @@ export interface Settings {
 
 /** Everything that is stored. Each field is one collection. */
 export interface Learner {
-  attempts: {recent: Attempt[]; folded: Partial<Record<TechniqueId, Totals>>};
+  attempts: Attempts;
   runs: TestRun[];
-  progress: Record<TechniqueId, TechniqueProgress>;
+  progress: Progress;
   streak: Streak;
   dailyPlan: DailyPlan | null;
   awards: Awards;

@@ -1,5 +1,5 @@
 import {MAX_ENTRY_LENGTH} from '../config/rules';
-import type {EntryKey} from '../types/keys';
+import type {EntryKey, ExtraKey} from '../types/keys';
 import type {Solution} from '../types/questions';
 
 // An entry is what the keypad has typed: "858", "-9" or, for a division, "58 5".
@@ -22,6 +22,14 @@ export function applyKey(entry: string, key: EntryKey): string {
   return edited.length > MAX_ENTRY_LENGTH ? entry : edited;
 }
 
+const SHAPES = {plain: /^\d+$/, minus: /^-?\d+$/, remainder: /^\d+( \d+)?$/};
+
+export function canType(entry: string, extraKey?: ExtraKey): boolean {
+  return (
+    entry.length <= MAX_ENTRY_LENGTH && SHAPES[extraKey ?? 'plain'].test(entry)
+  );
+}
+
 export function canSubmit(entry: string): boolean {
   return /\d/.test(entry);
 }
@@ -31,8 +39,13 @@ export function tidyEntry(entry: string): string {
   return entry === '-0' ? '0' : entry.trimEnd();
 }
 
-export function entryOf({answer, remainder}: Solution): string {
-  return remainder === undefined ? `${answer}` : `${answer} ${remainder}`;
+export function entryOf({answer, remainder, exact = `${answer}`}: Solution) {
+  return remainder === undefined ? exact : `${exact} ${remainder}`;
+}
+
+/** The form in which an entry is shown: "−9", "58 r 5". */
+export function showEntry(entry: string): string {
+  return entry.replace('-', '−').replace(' ', ' r ');
 }
 
 /** A remainder of 0 may be left out. */

@@ -1,10 +1,12 @@
 import {
   DEFAULT_TIME_LIMIT_SEC,
+  EXTRA_TIME_FACTOR,
   LONGER_TIME_LIMITS_SEC,
   QUESTIONS_PER_RUN,
   THIRD_STAR_MS_PER_SECOND,
 } from '../config/rules';
 import type {TechniqueId} from '../types/curriculum';
+import type {Settings} from '../types/records';
 
 export function testLimitSec(id: TechniqueId): number {
   return LONGER_TIME_LIMITS_SEC[id] ?? DEFAULT_TIME_LIMIT_SEC;
@@ -21,4 +23,14 @@ export function runLimitSec(questions: {techniqueId: TechniqueId}[]): number {
 
 export function thirdStarLimitMs(limitSec: number): number {
   return limitSec * THIRD_STAR_MS_PER_SECOND;
+}
+
+/** A standard allowance of time, as it applies to this learner. */
+export function allowed(time: number, {extraTime}: Settings): number {
+  return extraTime ? time * EXTRA_TIME_FACTOR : time;
+}
+
+/** As a clock shows it: 72 is 1:12. */
+export function writeClock(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')}`;
 }
