@@ -7,10 +7,6 @@ export const NO_FIGURE = '–';
 // the system, which is slow enough to be seen at launch.
 const nameAt = (names: string, index: number) => names.split(' ')[index]!;
 
-export function weekdayName(t: TFunction, date: DateKey): string {
-  return nameAt(t('formats.weekdays'), new Date(date).getUTCDay());
-}
-
 export function weekdayLetter(t: TFunction, date: DateKey): string {
   return nameAt(t('formats.weekdayLetters'), new Date(date).getUTCDay());
 }

@@ -10,10 +10,10 @@ import {drawQuestion} from './questions';
 import {nameSlip} from './slips';
 import {isProduct} from './sums';
 
-/** Fewer than the six questions of the smallest level, so one is always left. */
-const REMEMBERED = 5;
-/** A level may have no question that grants a wish, so the search must end. */
-const TRIES_FOR_A_WISH = 120;
+// A level may have no question that grants a wish, and the smallest has only
+// nine questions in all, so both searches must end.
+const TRIES_FOR_A_WISH = 100;
+const TRIES_FOR_A_NEW_ONE = 200;
 
 export interface QuestionRequest {
   techniqueId: TechniqueId;
@@ -33,7 +33,8 @@ function grants(question: Question, {slip, awkward}: QuestionRequest) {
   const invites = ({entry}: {entry: string}) =>
     nameSlip(question, entry) === slip;
   return (
-    (!awkward || question.awkward) && (!slip || question.slips.some(invites))
+    (!awkward || question.awkward) &&
+    (!slip || slip === 'swappedDigits' || question.slips.some(invites))
   );
 }
 
@@ -46,21 +47,25 @@ function drawUnlike(
   let tries = 0;
   return drawUntil(
     () => drawQuestion(request.techniqueId, request.level, random.seed()),
-    question =>
-      !taken.includes(identityOf(question)) &&
-      (grants(question, request) || ++tries > TRIES_FOR_A_WISH),
+    question => {
+      const avoided = ++tries > TRIES_FOR_A_NEW_ONE ? taken.slice(-1) : taken;
+      return (
+        !avoided.includes(identityOf(question)) &&
+        (tries > TRIES_FOR_A_WISH || grants(question, request))
+      );
+    },
   );
 }
 
 export type Dealer = (request: QuestionRequest) => Question;
 
-/** An endless supply of questions that repeats none of the last `memory`. */
-export function createDealer(seed: number, memory = REMEMBERED): Dealer {
+/** An endless supply of questions that repeats none of the last ten. */
+export function createDealer(seed: number): Dealer {
   const random = seededRandom(seed);
   let dealt: Question[] = [];
   return request => {
     const question = drawUnlike(dealt, request, random);
-    dealt = [...dealt, question].slice(-memory);
+    dealt = [...dealt, question].slice(-QUESTIONS_PER_RUN);
     return question;
   };
 }
@@ -70,7 +75,7 @@ export function testQuestions(
   seed: number,
 ): Question[] {
   const random = seededRandom(seed);
-  const deal = createDealer(random.seed(), QUESTIONS_PER_RUN);
+  const deal = createDealer(random.seed());
   let plainAllowed = QUESTIONS_PER_RUN - AWKWARD_PER_TEST;
   const questions = times(QUESTIONS_PER_RUN, () => {
     const awkward = plainAllowed === 0;
@@ -84,7 +89,7 @@ export function testQuestions(
 /** The round starts one technique later each day, so all of them come up. */
 export function dailyQuestions({date, techniqueIds}: DailyPlan): Question[] {
   const day = dayNumber(date);
-  const deal = createDealer(day, QUESTIONS_PER_RUN);
+  const deal = createDealer(day);
   return times(QUESTIONS_PER_RUN, i =>
     deal({
       techniqueId: techniqueIds.at((day + i) % techniqueIds.length)!,
@@ -100,7 +105,7 @@ export function sprintQuestions(
 ): (index: number) => Question {
   const random = seededRandom(seed);
   const order = random.shuffle(techniqueIds);
-  const deal = createDealer(random.seed(), QUESTIONS_PER_RUN);
+  const deal = createDealer(random.seed());
   const dealt: Question[] = [];
   return index =>
     (dealt[index] ??= deal({

@@ -5,4 +5,7 @@ export type ExtraKey = 'minus' | 'remainder';
 
 export type EntryKey = Digit | ExtraKey | 'delete';
 
-export type HardwareKey = EntryKey | 'enter';
+/** `enter` is Check or Submit. */
+export type ActionKey = 'enter' | 'hint' | 'skip';
+
+export type PadKey = EntryKey | ActionKey;

@@ -1,6 +1,7 @@
 import type {ComponentType, ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
-import type {HardwareKey} from './keys';
+import type {Metrics} from 'react-native-safe-area-context';
+import type {PadKey} from './keys';
 
 type Unsubscribe = () => void;
 
@@ -69,14 +70,18 @@ export interface Services {
   newSeed(): number;
   /** Language codes such as "de", the most wanted first. */
   preferredLanguages(): string[];
+  /** Where a screen reader has to be told which language is in use. */
+  onLanguageChange?(language: string): void;
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Has a screen reader say this. */
   announce(text: string): void;
   Gradient: ComponentType<GradientProps>;
+  /** The window and its safe area, so that the first frame need not wait. */
+  initialMetrics: Metrics | null;
   /** Whether Animated can run off the JavaScript thread. */
   nativeDriver: boolean;
   /** Where there is a hardware keyboard. */
-  onHardwareKey?(listener: (key: HardwareKey) => void): Unsubscribe;
+  onHardwareKey?(listener: (key: PadKey) => void): Unsubscribe;
   /** The reader's text size, where the system does not apply it by itself. */
   textScale?: number;
 }

@@ -46,10 +46,13 @@ export function recordAttempts(added: Attempt[]): Change {
   };
 }
 
-function withRun(runs: TestRun[], run: TestRun): TestRun[] {
-  const all = runs.filter(({id}) => id !== run.id).concat(run);
+export function keptRuns(all: TestRun[]): TestRun[] {
   const oldDailies = [...firstDailies(all.slice(0, -KEPT_RUNS)).values()];
   return oldDailies.slice(-KEPT_DAILIES).concat(all.slice(-KEPT_RUNS));
+}
+
+function withRun(runs: TestRun[], run: TestRun): TestRun[] {
+  return keptRuns(runs.filter(({id}) => id !== run.id).concat(run));
 }
 
 export function beginRun(run: TestRun, plan?: DailyPlan): Change {

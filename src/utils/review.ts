@@ -17,7 +17,9 @@ const FORM_WINDOW = 10;
 /** Always missing a technique weighs as much as being this many gaps late. */
 const WEAKNESS_WEIGHT = 6;
 
-export interface Schedule {
+const SMALLEST_MIX = 2;
+
+interface Schedule {
   techniqueId: TechniqueId;
   gapDays: number;
   daysUnseen: number;
@@ -58,7 +60,14 @@ export function metTechniques({progress, attempts}: Learner): TechniqueId[] {
   );
 }
 
-export function schedulesOf(learner: Learner, today: DateKey): Schedule[] {
+/** What a mixed Sprint draws on: a beginner gets the first few as well. */
+export function mixTechniques(learner: Learner): TechniqueId[] {
+  const met = metTechniques(learner);
+  const all = [...new Set([...met, ...TECHNIQUE_IDS])];
+  return all.slice(0, Math.max(met.length, SMALLEST_MIX));
+}
+
+function schedulesOf(learner: Learner, today: DateKey): Schedule[] {
   const {recent, folded} = learner.attempts;
   const groups = byTechnique(recent);
   return metTechniques(learner).map(techniqueId => {

@@ -34,3 +34,7 @@ export function allowed(time: number, {extraTime}: Settings): number {
 export function writeClock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')}`;
 }
+
+export function thirdStarClock(limitSec: number): string {
+  return writeClock(Math.floor(thirdStarLimitMs(limitSec) / 1000));
+}

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SPACE} from '../../config/scales';
+import {useLook} from '../../hooks/useLook';
+import {plainText, solvedSpans} from '../../i18n/questionText';
+import {TECHNIQUES} from '../../techniques/catalogue';
+import {exampleQuestion} from '../../techniques/questions';
+import type {TechniqueId} from '../../types/curriculum';
+import {fontToFit} from '../../utils/sizes';
+import {Badge} from './Badge';
+import {Card, CARD_INSET} from './Card';
+import {Heading} from './Heading';
+import {Maths} from './Maths';
+import {shapes} from './surfaces';
+import {Text} from './Text';
+import {Well} from './Well';
+
+interface TechniqueCardProps {
+  techniqueId: TechniqueId;
+}
+
+export function TechniqueCard({techniqueId}: TechniqueCardProps) {
+  const {t} = useTranslation();
+  const {paneWidth, isShort, zoom, gap} = useLook();
+  const example = solvedSpans(t, exampleQuestion(techniqueId));
+  const room = paneWidth - CARD_INSET - 2 * SPACE.m;
+  return (
+    <Card style={[shapes.centred, styles.card, {gap}]}>
+      {!isShort && <Badge text={TECHNIQUES[techniqueId].badge} size={88} />}
+      <Heading size={isShort ? 'lead' : 'title'} centred>
+        {t(`techniques.${techniqueId}.name`)}
+      </Heading>
+      <Text tone="inkSoft" centred>
+        {t(`techniques.${techniqueId}.summary`)}
+      </Text>
+      <Well>
+        <Maths size={fontToFit(plainText(example), room, 30 * zoom)} centred>
+          {example}
+        </Maths>
+      </Well>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {flexGrow: 1}});

@@ -1,0 +1,36 @@
+import {Text as NativeText, type TextProps as NativeProps} from 'react-native';
+import type {Tone} from '../../config/palettes';
+import {FONTS, TEXT_SIZES} from '../../config/scales';
+import {useLook} from '../../hooks/useLook';
+
+export interface TextProps extends NativeProps {
+  /** A number is an exact size, for digits that have been fitted to a space. */
+  size?: keyof typeof TEXT_SIZES | number;
+  weight?: keyof typeof FONTS;
+  tone?: Tone;
+  centred?: boolean;
+  /** For keys and counters. Prose always follows the reader's text size. */
+  fixed?: boolean;
+}
+
+export function Text({
+  size = 'body',
+  weight = 'regular',
+  tone = 'ink',
+  centred,
+  fixed = typeof size === 'number',
+  style,
+  ...rest
+}: TextProps) {
+  const {palette, zoom, textScale} = useLook();
+  const base = typeof size === 'number' ? size : TEXT_SIZES[size] * zoom;
+  const font = {
+    fontFamily: FONTS[weight],
+    fontSize: fixed ? base : base * textScale,
+    color: palette[tone],
+    textAlign: centred ? 'center' : undefined,
+  } as const;
+  return (
+    <NativeText allowFontScaling={!fixed} style={[font, style]} {...rest} />
+  );
+}
