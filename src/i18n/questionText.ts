@@ -68,11 +68,6 @@ export function toldStep(
   return `${step} ${t('learn.board', {sofar: partialText(question, shown)})}`;
 }
 
-/** Maths is the same in every language, but for the mark of a remainder. */
-export function localMaths(t: TFunction, maths: string): string {
-  return maths.replace(/\br\b/, () => t('maths.remainderMark'));
-}
-
 const SPOKEN_SIGNS = [
   [/\br\b/g, 'remainder'],
   [/_/g, 'blank'],

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Text as Run} from 'react-native';
 import {useLook} from '../../hooks/useLook';
-import {localMaths, plainText, spoken} from '../../i18n/questionText';
+import {plainText, spoken} from '../../i18n/questionText';
 import type {Span} from '../../types/text';
 import {Text, type TextProps} from './Text';
+import {typeset} from './typeset';
 
 interface MathsProps extends Omit<TextProps, 'children'> {
   children: string | Span[];
@@ -23,10 +24,10 @@ export function Maths({children, ...rest}: MathsProps) {
       {spans.map(({text, ink}: Span, i) =>
         ink ? (
           <Run key={i} style={{color: palette[ink]}}>
-            {localMaths(t, text)}
+            {typeset(t, text)}
           </Run>
         ) : (
-          localMaths(t, text)
+          typeset(t, text)
         ),
       )}
     </Text>

@@ -4,6 +4,7 @@ import type {IconName} from '../../config/icons';
 import type {Tone} from '../../config/palettes';
 import {Card} from './Card';
 import {Icon} from './Icon';
+import {Prose} from './Prose';
 import {shapes} from './surfaces';
 import {Text} from './Text';
 
@@ -25,7 +26,7 @@ export function Note({icon, tone, title, text, children}: NoteProps) {
           {title}
         </Text>
       </View>
-      {text !== undefined && <Text>{text}</Text>}
+      {text !== undefined && <Prose>{text}</Prose>}
       {children}
     </Card>
   );

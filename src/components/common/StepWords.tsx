@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {calculationSpans, sentences} from '../../i18n/questionText';
 import type {Step} from '../../types/questions';
 import {Maths} from './Maths';
-import {Text} from './Text';
+import {Prose} from './Prose';
 import {Well} from './Well';
 
 interface StepWordsProps {
@@ -14,7 +14,7 @@ export function StepWords({step: {text, calculation}}: StepWordsProps) {
   const {t} = useTranslation();
   return (
     <>
-      <Text>{sentences(t, text)}</Text>
+      <Prose>{sentences(t, text)}</Prose>
       {calculation && (
         <Well>
           <Maths size="lead" centred>

@@ -15,13 +15,15 @@ import {shapes} from './surfaces';
 import {Text} from './Text';
 import {Well} from './Well';
 
+const ROOMY_HEIGHT = 800;
+
 interface TechniqueCardProps {
   techniqueId: TechniqueId;
 }
 
 export function TechniqueCard({techniqueId}: TechniqueCardProps) {
   const {t} = useTranslation();
-  const {paneWidth, isShort, zoom, gap} = useLook();
+  const {paneWidth, isShort, zoom, gap, height} = useLook();
   const example = solvedSpans(t, exampleQuestion(techniqueId));
   const room = paneWidth - CARD_INSET - 2 * SPACE.m;
   return (
@@ -38,6 +40,12 @@ export function TechniqueCard({techniqueId}: TechniqueCardProps) {
           {example}
         </Maths>
       </Well>
+      {height > ROOMY_HEIGHT && (
+        <Text
+          size="small"
+          tone="inkSoft"
+          centred>{`${t('learn.when')}: ${t(`techniques.${techniqueId}.when`)}`}</Text>
+      )}
     </Card>
   );
 }

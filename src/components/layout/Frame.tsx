@@ -28,7 +28,6 @@ export function Frame({children}: FrameProps) {
 }
 
 const styles = StyleSheet.create({
-  // A right-to-left phone would otherwise mirror the sums and the keypad.
-  sky: {flex: 1, direction: 'ltr'},
+  sky: {flex: 1},
   column: {flex: 1, alignSelf: 'center'},
 });

@@ -4,7 +4,7 @@ import type {ScreenProps} from '../../types/routes';
 import {Card} from '../common/Card';
 import {Maths} from '../common/Maths';
 import {Note} from '../common/Note';
-import {Text} from '../common/Text';
+import {Prose} from '../common/Prose';
 import {Well} from '../common/Well';
 import {Header} from '../layout/Header';
 import {Screen} from '../layout/Screen';
@@ -23,7 +23,7 @@ export function WhyScreen({route}: ScreenProps<'Why'>) {
       second={
         <>
           <Card>
-            <Text>{t(`${words}.why`)}</Text>
+            <Prose>{t(`${words}.why`)}</Prose>
           </Card>
           <Note
             icon="information-outline"

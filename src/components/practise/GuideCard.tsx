@@ -4,7 +4,7 @@ import {sentences, stepText} from '../../i18n/questionText';
 import {guidedStep, type Turn} from '../../utils/turn';
 import {BoardView} from '../common/board/BoardView';
 import {Card} from '../common/Card';
-import {Text} from '../common/Text';
+import {Prose} from '../common/Prose';
 
 interface GuideCardProps {
   turn: Turn;
@@ -22,17 +22,18 @@ export function GuideCard({turn}: GuideCardProps) {
         <BoardView
           question={question}
           shown={shown}
+          looksAhead={step !== undefined}
           maxHeight={height * (isWide ? 0.26 : 0.16)}
         />
       )}
       {question.steps.slice(freshFrom ?? 0, shown).map((done, i) => (
-        <Text key={i} testID="hint-step" size="small" tone="inkSoft" centred>
+        <Prose key={i} testID="hint-step" size="small" tone="inkSoft" centred>
           {stepText(t, done)}
-        </Text>
+        </Prose>
       ))}
-      <Text weight="medium" centred>
+      <Prose weight="medium" centred>
         {step ? sentences(t, step.text) : t('practise.finishAlone')}
-      </Text>
+      </Prose>
     </Card>
   );
 }

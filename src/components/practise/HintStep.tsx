@@ -9,7 +9,7 @@ import {
 } from '../../i18n/questionText';
 import type {Question} from '../../types/questions';
 import {Maths} from '../common/Maths';
-import {Text} from '../common/Text';
+import {Prose} from '../common/Prose';
 import {Well} from '../common/Well';
 
 interface HintStepProps {
@@ -33,7 +33,7 @@ export const HintStep = memo(function Hint({
   );
   return (
     <Well testID="hint-step" style={!isLatest && styles.earlier}>
-      <Text tone={tone}>{sentences(t, text)}</Text>
+      <Prose tone={tone}>{sentences(t, text)}</Prose>
       <View style={styles.sums}>
         {calculation && <Maths>{calculationSpans(calculation)}</Maths>}
         <Maths tone={tone} style={styles.sofar}>

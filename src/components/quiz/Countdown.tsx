@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Pie} from 'react-native-progress';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLook} from '../../hooks/useLook';
 import {useObserved} from '../../hooks/useObserved';
@@ -8,6 +7,8 @@ import {useSetting} from '../../hooks/useSetting';
 import type {Observable} from '../../utils/observable';
 import {secondsLeft, type TimedRun} from '../../utils/timedRun';
 import {writeClock} from '../../utils/timeLimits';
+import {Icon} from '../common/Icon';
+import {Meter} from '../common/Meter';
 import {Pill} from '../common/Pill';
 import {Text} from '../common/Text';
 
@@ -21,7 +22,7 @@ interface CountdownProps {
 /** The only component that a tick of the clock re-renders. */
 export function Countdown({run}: CountdownProps) {
   const {t} = useTranslation();
-  const {palette, zoom} = useLook();
+  const {zoom} = useLook();
   const [isHidden] = useSetting('hideCountdown');
   const left = useObserved(run, secondsLeft);
   const limit = run.get().limitMs / 1000;
@@ -40,23 +41,23 @@ export function Countdown({run}: CountdownProps) {
         role="timer"
         testID="countdown"
         label={t('question.timeLeft', {time})}>
-        <View aria-hidden>
-          <Pie
+        <Icon name="timer-outline" tone={tone} size={20} />
+        <View>
+          <Text
+            weight="bold"
+            tone={tone === 'bad' ? tone : 'ink'}
+            fixed
+            centred>
+            {time}
+          </Text>
+          {/* Wider than any time, so the pill keeps still as the digits change. */}
+          <Meter
             progress={left / limit}
-            size={18 * zoom}
-            color={palette[tone]}
-            animated={false}
+            tone={tone}
+            width={40 * zoom}
+            height={3}
           />
         </View>
-        {/* Fredoka's digits differ in width, so the box is fixed. */}
-        <Text
-          weight="bold"
-          tone={tone === 'bad' ? tone : 'ink'}
-          fixed
-          centred
-          style={{width: 40 * zoom}}>
-          {time}
-        </Text>
       </Pill>
     )
   );

@@ -3,12 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
-import {
-  answerText,
-  localMaths,
-  promptText,
-  spoken,
-} from '../../i18n/questionText';
+import {answerText, promptText, spoken} from '../../i18n/questionText';
 import {nameSlip} from '../../techniques/slips';
 import type {Navigation} from '../../types/routes';
 import {showEntry} from '../../utils/answerEntry';
@@ -19,6 +14,7 @@ import {shapes} from '../common/surfaces';
 import {Text} from '../common/Text';
 import {Well} from '../common/Well';
 import type {MarkedAnswer} from './markAnswers';
+import {typeset} from '../common/typeset';
 
 const ICON_SIZE = 20;
 
@@ -57,16 +53,16 @@ export function AnswerList({answers}: AnswerListProps) {
             size={ICON_SIZE}
           />
           <Text weight="medium" style={shapes.fill} {...cell}>
-            {words.prompt}
+            {typeset(t, words.prompt)}
           </Text>
           <Text
             {...(entry ? cell : caption)}
             tone={isRight ? 'ink' : 'bad'}
             style={column}>
-            {localMaths(t, words.yours)}
+            {typeset(t, words.yours)}
           </Text>
           <Text weight="bold" style={column} {...cell}>
-            {localMaths(t, words.correct)}
+            {typeset(t, words.correct)}
           </Text>
           <Icon name="play-circle-outline" size={ICON_SIZE} />
         </View>

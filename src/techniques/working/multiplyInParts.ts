@@ -19,7 +19,12 @@ export function multiplyInParts(
 ): Figure {
   if (isEasy(a.value, b.value)) {
     const result = sheet.put(a.value * b.value, style);
-    sheet.step({text, sum: maths`${a} × ${b}`, gives: result});
+    sheet.step({
+      text,
+      sum: maths`${a} × ${b}`,
+      gives: result,
+      links: a.col === b.col ? [[a, b]] : [],
+    });
     return result;
   }
 

@@ -23,7 +23,7 @@ export function BoardLinks({board, geometry}: BoardLinksProps) {
       .filter(({id}) => link.includes(id))
       .map(geometry.boxOf);
     const [upper, lower] = sortBy(ends, box => box.y);
-    return lineBetween(upper!, lower!);
+    return upper && lower ? lineBetween(upper, lower) : '';
   });
   return (
     <Svg width={geometry.width} height={geometry.height}>

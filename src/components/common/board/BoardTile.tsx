@@ -4,11 +4,11 @@ import type {Palette} from '../../../config/palettes';
 import {BORDER} from '../../../config/scales';
 import {useLook} from '../../../hooks/useLook';
 import {keyframes} from '../../../hooks/useTimeline';
-import {localMaths} from '../../../i18n/questionText';
 import {shapes} from '../surfaces';
 import {Text} from '../Text';
 import type {Actor, Period} from './choreography';
 import type {Geometry} from './geometry';
+import {typeset} from '../typeset';
 
 interface BoardTileProps {
   actor: Actor;
@@ -93,7 +93,7 @@ export function BoardTile({actor, geometry, timeline}: BoardTileProps) {
           weight="bold"
           numberOfLines={1}
           tone={isSolid ? 'card' : tile.look === 'mark' ? 'inkSoft' : tile.ink}>
-          {localMaths(t, tile.text)}
+          {typeset(t, tile.text)}
         </Text>
       )}
     </Animated.View>

@@ -17,9 +17,16 @@ interface BoardViewProps {
   /** How many steps have been taken. The latest is played whenever this changes. */
   shown: number;
   maxHeight: number;
+  /** Lights the numbers of the step to come, in place of the latest one's. */
+  looksAhead?: boolean;
 }
 
-export function BoardView({question, shown, maxHeight}: BoardViewProps) {
+export function BoardView({
+  question,
+  shown,
+  maxHeight,
+  looksAhead,
+}: BoardViewProps) {
   const {t} = useTranslation();
   const {paneWidth, zoom} = useLook();
   const boards = useMemo(
@@ -35,8 +42,9 @@ export function BoardView({question, shown, maxHeight}: BoardViewProps) {
       }),
     [boards, paneWidth, maxHeight, zoom],
   );
-  const board = boards[shown]!;
-  const timeline = useTimeline(DURATIONS.step, shown > 0 && board);
+  const timeline = useTimeline(DURATIONS.step, shown > 0 && boards[shown]);
+  const {lit, links} = boards[looksAhead ? shown + 1 : shown]!;
+  const board = {...boards[shown]!, lit, links};
   const {width, height} = geometry;
 
   return (

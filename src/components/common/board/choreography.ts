@@ -67,14 +67,20 @@ function arrivals(before: Board, after: Board): Actor[] {
     if (was?.text === tile.text && was.look === tile.look) {
       return [actor];
     }
-    const when = targets.includes(tile.id) ? LANDING : SETTING_OFF;
+    const isMade = targets.includes(tile.id);
+    const when = isMade ? LANDING : SETTING_OFF;
+    // A new result is as green on the board as it is in the step's sum.
+    const ink = isMade && tile.ink === 'ink' ? 'good' : tile.ink;
     const old = was && {
       key: `old ${tile.id}`,
       tile: was,
       isLit: false,
       leaves: when,
     };
-    return [...(old ? [old] : []), {...actor, appears: when}];
+    return [
+      ...(old ? [old] : []),
+      {...actor, tile: {...tile, ink}, appears: when},
+    ];
   });
 }
 

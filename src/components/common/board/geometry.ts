@@ -30,7 +30,7 @@ function widthOf({text, look}: Tile): number {
 
 function columnWidths(tiles: Tile[]): number[] {
   const count = Math.max(...tiles.map(({col, span = 1}) => col + span));
-  const widths = times(count, () => 0);
+  const widths = times(count, () => 0.5);
   for (const tile of sortBy(tiles, ({span = 1}) => span)) {
     const {col, span = 1} = tile;
     const room = total(widths.slice(col, col + span)) + (span - 1) * COLUMN_GAP;
@@ -58,8 +58,8 @@ export function layOut(
     const width = widthOf(tile);
     return tile.look === 'badge'
       ? {
-          x: x - 0.25,
-          y: y - 0.6,
+          x: x - 0.15,
+          y: y - 0.78,
           width: width * 0.62,
           height: BADGE,
           fontSize: 0.34,

@@ -7,7 +7,7 @@ import type {Entry} from '../../../hooks/useEntry';
 import {useLook} from '../../../hooks/useLook';
 import {useObserved} from '../../../hooks/useObserved';
 import {keyframes, useTimeline} from '../../../hooks/useTimeline';
-import {localMaths, plainText, spoken} from '../../../i18n/questionText';
+import {plainText, spoken} from '../../../i18n/questionText';
 import type {Span} from '../../../types/text';
 import {showEntry} from '../../../utils/answerEntry';
 import {fontToFit} from '../../../utils/sizes';
@@ -16,6 +16,7 @@ import {Icon} from '../Icon';
 import {Maths} from '../Maths';
 import {shapes} from '../surfaces';
 import {Text} from '../Text';
+import {typeset} from '../typeset';
 
 /** The box's own border and padding, and the cross beside a wrong entry. */
 const TRIMMINGS = 48;
@@ -52,7 +53,7 @@ function Typed({entry, ask, height}: EntryBoxProps) {
         weight="bold"
         size={size}
         style={[styles.typed, {minHeight: size}]}>
-        {localMaths(t, typed)}
+        {typeset(t, typed)}
       </Text>
     </>
   );

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Bar} from 'react-native-progress';
 import {QUESTIONS_PER_RUN} from '../../../config/rules';
 import {useLook} from '../../../hooks/useLook';
+import {Meter} from '../Meter';
 import {shapes} from '../surfaces';
 import {Text} from '../Text';
 
@@ -15,7 +15,7 @@ interface QuestionProgressProps {
 
 export function QuestionProgress({n}: QuestionProgressProps) {
   const {t} = useTranslation();
-  const {palette, fullWidth, zoom} = useLook();
+  const {fullWidth, zoom} = useLook();
   return (
     <View
       accessible
@@ -25,15 +25,10 @@ export function QuestionProgress({n}: QuestionProgressProps) {
       aria-valuemax={QUESTIONS_PER_RUN}
       aria-valuenow={n}
       style={shapes.row}>
-      <Bar
+      <Meter
         progress={n / QUESTIONS_PER_RUN}
-        animated={false}
         width={fullWidth - COUNTER_WIDTH * zoom}
         height={10}
-        borderWidth={0}
-        borderRadius={5}
-        color={palette.action}
-        unfilledColor={palette.edge}
       />
       <Text weight="medium" fixed style={styles.counter}>
         {`${n}/${QUESTIONS_PER_RUN}`}

@@ -60,7 +60,7 @@ export function drawArea({grids}: AreaPicture): Drawing {
   let left = (CANVAS_WIDTH - trimmings - across * unit) / 2;
   for (const grid of grids) {
     if (grid !== grids[0]) {
-      const path = `M${left + 8} ${top + (down * unit) / 2}h18m-6 -6l6 6l-6 6`;
+      const path = `M${left + 5} ${top + (down * unit) / 2}h15m-6 -6l6 6l-6 6`;
       strokes.push({path, tone: 'inkSoft'});
       left += ARROW;
     }
