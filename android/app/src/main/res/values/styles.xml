@@ -1,9 +1,10 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <style name="BaseTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <!-- Shows until the first screen is drawn over it. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <!-- The app draws its own field, and the stock drawable can crash a TextInput. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
 
+    <style name="AppTheme" parent="BaseTheme" />
 </resources>

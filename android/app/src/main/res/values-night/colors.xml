@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#241A5C</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <bool name="stays_upright">false</bool>
+</resources>

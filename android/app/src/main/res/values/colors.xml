@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#EDE9FE</color>
+</resources>
