@@ -4,6 +4,7 @@ process.env.TZ = 'Europe/London';
 const hermesIntl = '<rootDir>/test/support/hermesIntl.js';
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

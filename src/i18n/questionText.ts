@@ -69,7 +69,7 @@ export function toldStep(
 }
 
 const SPOKEN_SIGNS = [
-  [/\br\b/g, 'remainder'],
+  [/ r /g, 'remainder'],
   [/_/g, 'blank'],
   [/²/g, 'squared'],
   [/½/g, 'andAHalf'],

@@ -88,10 +88,12 @@ export function readDocuments(texts: Record<string, string | null>): Reading {
   }
 
   // The runs are a second record of every pass and every day played.
-  if (reading.damaged.includes('progress')) {
+  const isLost = (name: Collection) =>
+    !texts[name] || reading.damaged.includes(name);
+  if (isLost('progress')) {
     learner.progress = withGains(learner.progress, gainsFromRuns(learner.runs));
   }
-  if (reading.damaged.includes('streak')) {
+  if (isLost('streak')) {
     learner.streak = streakFrom([...firstDailies(learner.runs).keys()]);
   }
   return reading;

@@ -4,7 +4,6 @@ import {LEVELS, SLIP_IDS, TECHNIQUE_IDS} from '../types/curriculum';
 import {MILESTONE_IDS, THEME_NAMES, type Learner} from '../types/records';
 import {LANGUAGES} from '../types/text';
 import {NEW_LEARNER} from '../utils/learner';
-import {recordOf} from '../utils/lists';
 import {progressFrom} from '../utils/progress';
 
 type Schema<T> = v.GenericSchema<unknown, T>;
@@ -79,16 +78,12 @@ export function salvagingSchemas(onDamage: () => void): CollectionSchemas {
       orElse(v.array(orNothing(row)), []),
       v.transform(all => all.filter(each => each !== undefined)),
     );
-  const table = <Key extends string, T>(keys: readonly Key[], row: Schema<T>) =>
+  const table = <T>(keys: readonly string[], row: Schema<T>) =>
     v.pipe(
-      orElse(
-        v.record(v.picklist(keys) as v.GenericSchema<string>, orNothing(row)),
-        {},
-      ),
-      v.transform(all => {
-        const present = keys.filter(key => all[key] !== undefined);
-        return recordOf(present, key => all[key]!);
-      }),
+      orElse(v.record(v.string(), v.unknown()), {}),
+      v.transform((all): unknown => Object.entries(all)),
+      rows(v.tuple([v.picklist(keys), row])),
+      v.transform(entries => Object.fromEntries(entries)),
     );
 
   const usual = NEW_LEARNER.settings;

@@ -17,8 +17,8 @@ export interface Equation extends TwoNumbers<'equation'> {
 export interface DigitSum {
   kind: 'digitSum';
   factors: [number] | [number, number];
-  /** Somebody's answer, to be checked once the digit sum is known. */
-  claim?: number;
+  /** Somebody's wrong answer, to be caught once the digit sum is known. */
+  wrongClaim?: number;
 }
 
 /** a × b = claim, in which only the digit at index `marked` may be wrong. */

@@ -45,7 +45,7 @@ export function entryOf({answer, remainder, exact = `${answer}`}: Solution) {
 
 /** The form in which an entry is shown: "−9", "58 r 5". */
 export function showEntry(entry: string): string {
-  return entry.replace('-', '−').replace(' ', ' r ');
+  return entry === '-0' ? '0' : entry.replace('-', '−').replace(' ', ' r ');
 }
 
 /** A remainder of 0 may be left out. */

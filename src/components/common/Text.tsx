@@ -1,4 +1,8 @@
-import {Text as NativeText, type TextProps as NativeProps} from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeProps,
+} from 'react-native';
 import type {Tone} from '../../config/palettes';
 import {FONTS, TEXT_SIZES} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
@@ -28,9 +32,16 @@ export function Text({
     fontFamily: FONTS[weight],
     fontSize: fixed ? base : base * textScale,
     color: palette[tone],
-    textAlign: centred ? 'center' : undefined,
-  } as const;
+  };
   return (
-    <NativeText allowFontScaling={!fixed} style={[font, style]} {...rest} />
+    <NativeText
+      allowFontScaling={!fixed}
+      style={[font, centred && styles.centred, style]}
+      {...rest}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  centred: {textAlign: 'center', maxWidth: '100%'},
+});

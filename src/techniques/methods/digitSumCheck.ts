@@ -54,7 +54,7 @@ const EXAMPLE = [214, 38] as const;
 
 export const digitSumCheck: Technique<DigitSum | Repair> = {
   badge: '1+2',
-  example: {...digitSum(...EXAMPLE), claim: 8432},
+  example: {...digitSum(...EXAMPLE), wrongClaim: 8432},
   draw: {
     'warm-up': random =>
       evenly(random, () =>

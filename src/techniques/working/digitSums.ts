@@ -63,7 +63,10 @@ function findNeeded(sheet: Sheet, factors: [Figure, Figure], put: Put) {
   return keepAdding(sheet, gives, put);
 }
 
-export function workDigitSum({factors: [a, b], claim}: DigitSum): Working {
+export function workDigitSum({
+  factors: [a, b],
+  wrongClaim: claim,
+}: DigitSum): Working {
   const sheet = new Sheet();
   if (b === undefined) {
     const n = sheet.given(a, {...NEEDED, row: 0, ink: 'first'});
@@ -80,9 +83,8 @@ export function workDigitSum({factors: [a, b], claim}: DigitSum): Working {
     sheet.mark('=', {row: 0, col: 3});
     const claimed = sheet.put(claim, {...CLAIM, write: n => `${n}?`});
     const have = addDownBeneath(sheet, claimed, 'addClaim');
-    const verdict = have.value === need.value ? 'claimPasses' : 'claimFails';
     sheet.step({
-      text: say(verdict, {claim, need: need.value, have: have.value}),
+      text: say('claimFails', {claim, need: need.value, have: have.value}),
       uses: [need, have],
     });
   }
