@@ -20,7 +20,7 @@ const AREAS = readdirSync(path.join(__dirname, 'src/components'), {
   .map(entry => entry.name);
 
 const barFolders = (folders, message) => ({
-  regex: `^(\\.\\.?/)+(src/)?(${folders.join('|')})(/|$)`,
+  regex: `^((\\.\\./)+|\\./src/)(${folders.join('|')})(/|$)`,
   message,
 });
 const UNSHIPPED = barFolders(

@@ -99,4 +99,4 @@ export const PALETTES: Record<ThemeName, Palette> = {
 };
 
 /** Dims the screen behind a dialogue. */
-export const SCRIM = '#0D1230B3';
+export const SCRIM = '#05061ACC';

@@ -8,6 +8,8 @@ export interface Look extends Sizes {
   readerScale: number;
   /** The part of it that the app has to apply itself. */
   textScale: number;
+  /** Large text on a narrow phone: words need the whole width. */
+  isCramped: boolean;
   /** The reader has asked for less motion. */
   isStill: boolean;
 }

@@ -77,8 +77,8 @@ const SPOKEN_SIGNS = [
   [/÷/g, 'dividedBy'],
   [/−/g, 'minus'],
   [/\+/g, 'plus'],
-  [/= \?/g, 'equalsWhat'],
-  [/=/g, 'equals'],
+  [/[=] \?/g, 'equalsWhat'],
+  [/[=]/g, 'equals'],
 ] as const;
 
 /** Screen readers skip signs or misname them, so they are given as words. */

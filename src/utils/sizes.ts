@@ -28,13 +28,14 @@ export function sizesFor(width: number, height: number): Sizes {
   const margin = isTablet ? 32 : width < 360 ? SPACE.m : SPACE.l;
   const room = isWide ? (width - 3 * margin) / 2 : width - 2 * margin;
   const paneWidth = Math.min(room, 720);
-  const target = isTablet ? 56 : width < 360 || height < 400 ? 44 : TARGET;
+  const zoom = clamp(Math.min(width, height) / 66, 10, 15) / 10;
+  const target = width < 360 || height < 400 ? 44 : Math.round(TARGET * zoom);
   const keyHeight = isWide ? height / 9 : height / 14.5;
   return {
     height,
     isWide,
     isShort,
-    zoom: isTablet ? 1.2 : 1,
+    zoom,
     margin,
     gap: isTablet ? SPACE.l : isShort ? 6 : 10,
     paneWidth,

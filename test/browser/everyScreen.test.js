@@ -27,7 +27,21 @@ function layoutFaults(page, least) {
         e.scrollHeight > e.clientHeight + 8;
       return isCut || left < 0 || right > window.innerWidth;
     });
+    const broken = shown('[dir=auto]')
+      .flatMap(e => [...e.childNodes])
+      .flatMap(node =>
+        [...(node.data ?? '').matchAll(/\p{L}+/gu)].filter(
+          ({0: word, index}) => {
+            const range = document.createRange();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            // At 200% the longest German words are wider than the phone.
+            return word.length < 15 && range.getClientRects().length > 1;
+          },
+        ),
+      );
     return [
+      ...broken.map(([word]) => `${word} is broken across lines`),
       ...small.map(e => `${e.ariaLabel} is too small`),
       ...clipped.map(e => `${e.textContent} is cut off`),
     ];

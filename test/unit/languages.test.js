@@ -51,7 +51,7 @@ describe.each(LANGUAGES)('%s', language => {
   test('shows no raw key or placeholder in any step', () => {
     const texts = STEPS.map(step => stepText(i18n.getFixedT(language), step));
     expect(
-      texts.filter(text => /{{|steps\.|undefined|NaN|  | [.,]/.test(text)),
+      texts.filter(text => /{{|steps\.|undefined|NaN| {2}| [.,]/.test(text)),
     ).toEqual([]);
   });
 

@@ -28,11 +28,9 @@ export function ListRow({
   style,
   ...rest
 }: ListRowProps) {
-  const {palette, target, readerScale, paneWidth} = useLook();
+  const {palette, target, isCramped} = useLook();
   const isMain = kind === 'main';
   const isBig = kind !== 'plain';
-  // Large text on a narrow phone needs the whole width for its words.
-  const isCramped = paneWidth / readerScale < 240;
   const ending = end ?? (
     <Icon name="chevron-right" tone={isMain ? 'onAction' : 'ink'} />
   );

@@ -7,16 +7,17 @@ import {shapes, surface} from './surfaces';
 interface RoundButtonProps {
   icon: IconName;
   label: string;
+  disabled?: boolean;
   onPress(): void;
 }
 
-export function RoundButton({icon, label, onPress}: RoundButtonProps) {
+export function RoundButton({icon, label, ...rest}: RoundButtonProps) {
   const {palette, target} = useLook();
   const size = {width: target, height: target};
   return (
     <Springy
       aria-label={label}
-      onPress={onPress}
+      {...rest}
       style={[shapes.round, shapes.centred, surface(palette), size]}>
       <Icon name={icon} tone="ink" />
     </Springy>

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {SPACE} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 import {plainText, solvedSpans} from '../../i18n/questionText';
@@ -12,7 +11,7 @@ import {Card, CARD_INSET} from './Card';
 import {Heading} from './Heading';
 import {Maths} from './Maths';
 import {shapes} from './surfaces';
-import {Text} from './Text';
+import {Prose} from './Prose';
 import {Well} from './Well';
 
 const ROOMY_HEIGHT = 800;
@@ -27,27 +26,25 @@ export function TechniqueCard({techniqueId}: TechniqueCardProps) {
   const example = solvedSpans(t, exampleQuestion(techniqueId));
   const room = paneWidth - CARD_INSET - 2 * SPACE.m;
   return (
-    <Card style={[shapes.centred, styles.card, {gap}]}>
+    <Card style={[shapes.centred, shapes.tall, {gap}]}>
       {!isShort && <Badge text={TECHNIQUES[techniqueId].badge} size={88} />}
       <Heading size={isShort ? 'lead' : 'title'} centred>
         {t(`techniques.${techniqueId}.name`)}
       </Heading>
-      <Text tone="inkSoft" centred>
+      <Prose tone="inkSoft" centred>
         {t(`techniques.${techniqueId}.summary`)}
-      </Text>
+      </Prose>
       <Well>
         <Maths size={fontToFit(plainText(example), room, 30 * zoom)} centred>
           {example}
         </Maths>
       </Well>
       {height > ROOMY_HEIGHT && (
-        <Text
+        <Prose
           size="small"
           tone="inkSoft"
-          centred>{`${t('learn.when')}: ${t(`techniques.${techniqueId}.when`)}`}</Text>
+          centred>{`${t('learn.when')}: ${t(`techniques.${techniqueId}.when`)}`}</Prose>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({card: {flexGrow: 1}});

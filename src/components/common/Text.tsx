@@ -26,8 +26,10 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const {palette, zoom, textScale} = useLook();
-  const base = typeof size === 'number' ? size : TEXT_SIZES[size] * zoom;
+  const {palette, zoom, textScale, isCramped} = useLook();
+  const fitting = size === 'title' && isCramped ? 'lead' : size;
+  const base =
+    typeof fitting === 'number' ? fitting : TEXT_SIZES[fitting] * zoom;
   const font = {
     fontFamily: FONTS[weight],
     fontSize: fixed ? base : base * textScale,

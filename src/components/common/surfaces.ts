@@ -20,5 +20,6 @@ export const shapes = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.s},
   fill: {flex: 1},
   shrink: {flexShrink: 1},
-  untouchable: {pointerEvents: 'none'},
+  /** Takes up a pane's spare height, with its content in the middle. */
+  tall: {flexGrow: 1, justifyContent: 'center'},
 });

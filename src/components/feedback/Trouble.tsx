@@ -1,8 +1,9 @@
 import type {ComponentProps} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useLook} from '../../hooks/useLook';
 import {ButtonRow} from '../common/ButtonRow';
 import {Note} from '../common/Note';
+import {shapes} from '../common/surfaces';
 import {Screen} from '../layout/Screen';
 
 interface TroubleProps extends ComponentProps<typeof ButtonRow> {
@@ -15,14 +16,10 @@ export function Trouble({title, text, buttons}: TroubleProps) {
   const {gap} = useLook();
   return (
     <Screen header={null}>
-      <View role="alert" style={[styles.middle, {gap}]}>
+      <View role="alert" style={[shapes.tall, {gap}]}>
         <Note icon="alert-circle-outline" title={title} text={text} />
         <ButtonRow buttons={buttons} />
       </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: {flexGrow: 1, justifyContent: 'center'},
-});

@@ -25,7 +25,7 @@ interface DailyCardProps {
 
 export function DailyCard({learner, today, onPress}: DailyCardProps) {
   const {t} = useTranslation();
-  const {palette, target} = useLook();
+  const {palette, target, isCramped} = useLook();
   const plan = dailyPlanFor(learner, today);
   const week = dailyScores(learner.runs, today, 7);
   const score = week.at(-1)?.score;
@@ -50,13 +50,15 @@ export function DailyCard({learner, today, onPress}: DailyCardProps) {
           </Text>
           <Text tone={tone}>{status}</Text>
         </View>
-        <View style={[shapes.round, shapes.centred, surface(palette), disc]}>
-          <Icon
-            name={STATE_ICONS[state]}
-            tone={plan ? 'action' : tone}
-            size={30}
-          />
-        </View>
+        {!isCramped && (
+          <View style={[shapes.round, shapes.centred, surface(palette), disc]}>
+            <Icon
+              name={STATE_ICONS[state]}
+              tone={plan ? 'action' : tone}
+              size={30}
+            />
+          </View>
+        )}
       </View>
       <View style={styles.week}>
         {week.map(day => (

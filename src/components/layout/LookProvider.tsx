@@ -33,16 +33,19 @@ export function LookProvider({children}: LookProviderProps) {
     return () => watch.remove();
   }, []);
 
-  const look = useMemo<Look>(
-    () => ({
-      ...sizesFor(width, height),
+  const look = useMemo<Look>(() => {
+    const sizes = sizesFor(width, height);
+    const readerScale = fontScale * textScale;
+    const isCramped = sizes.paneWidth / readerScale < 240;
+    return {
+      ...sizes,
       palette: PALETTES[theme],
-      readerScale: fontScale * textScale,
+      readerScale,
       textScale,
+      isCramped,
       isStill,
-    }),
-    [width, height, theme, fontScale, textScale, isStill],
-  );
+    };
+  }, [width, height, theme, fontScale, textScale, isStill]);
   return (
     <LookContext value={look}>
       <StatusBar

@@ -1,6 +1,13 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, TextInput} from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import {FONTS, RADIUS, SPACE, TEXT_SIZES} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 import {spoken} from '../../i18n/questionText';
@@ -24,7 +31,8 @@ const EXAMPLES = [
 
 export function MySumScreen() {
   const {t} = useTranslation();
-  const {palette, zoom, target} = useLook();
+  const {palette, zoom, target, gap, height} = useLook();
+  const scroll = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
   const [asked, setAsked] = useState<string | null>(null);
 
@@ -32,6 +40,12 @@ export function MySumScreen() {
     Keyboard.dismiss();
     setTyped(text);
     setAsked(text);
+  }
+  function bringIntoView({nativeEvent}: LayoutChangeEvent) {
+    scroll.current?.scrollTo({
+      y: Math.max(0, nativeEvent.layout.y - height / 3),
+      animated: false,
+    });
   }
   const field = {
     color: palette.ink,
@@ -42,21 +56,7 @@ export function MySumScreen() {
   };
 
   return (
-    <Screen
-      header={<Header title={t('mySum.title')} />}
-      second={
-        <>
-          {asked !== null && <SumWays typed={asked} />}
-          <Heading>{t('mySum.tryOne')}</Heading>
-          <ButtonRow
-            buttons={EXAMPLES.map(label => ({
-              label,
-              'aria-label': spoken(t, label),
-              onPress: () => ask(label),
-            }))}
-          />
-        </>
-      }>
+    <Screen header={<Header title={t('mySum.title')} />} scrollRef={scroll}>
       <Card>
         <Text weight="medium">{t('mySum.label')}</Text>
         <TextInput
@@ -84,6 +84,20 @@ export function MySumScreen() {
           onPress={() => ask(typed)}
         />
       </Card>
+
+      {asked !== null && (
+        <View key={asked} style={{gap}} onLayout={bringIntoView}>
+          <SumWays typed={asked} />
+        </View>
+      )}
+      <Heading>{t('mySum.tryOne')}</Heading>
+      <ButtonRow
+        buttons={EXAMPLES.map(label => ({
+          label,
+          'aria-label': spoken(t, label),
+          onPress: () => ask(label),
+        }))}
+      />
     </Screen>
   );
 }

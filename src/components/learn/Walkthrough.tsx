@@ -18,6 +18,9 @@ import {Well} from '../common/Well';
 import {Header} from '../layout/Header';
 import {Screen} from '../layout/Screen';
 
+/** Room for most steps, so that the cards around this one keep still. */
+const STEP_HEIGHT = 150;
+
 interface WalkthroughProps {
   question: Question;
   /** What Next turns into after the last step. */
@@ -36,7 +39,8 @@ export function Walkthrough({
   below,
 }: WalkthroughProps) {
   const {t} = useTranslation();
-  const {gap, height, isShort, isWide, readerScale, zoom} = useLook();
+  const {gap, height, isShort, isWide, isCramped, readerScale, zoom} =
+    useLook();
   const [place, setPlace] = useState({question, shown: 0});
   const shown = place.question === question ? place.shown : 0;
   const step = question.steps[shown - 1];
@@ -67,6 +71,12 @@ export function Walkthrough({
       spoken(t, `${counter}. ${toldStep(t, question, shown)}`),
   );
 
+  const back = {
+    label: t('learn.back'),
+    disabled: shown === 0,
+    onPress: () => show(shown - 1),
+  };
+
   return (
     <Screen
       header={<Header title={t(`techniques.${question.techniqueId}.name`)} />}
@@ -81,12 +91,11 @@ export function Walkthrough({
       }
       footer={
         <View style={[shapes.row, {gap}]}>
-          <Button
-            label={t('learn.back')}
-            disabled={shown === 0}
-            onPress={() => show(shown - 1)}
-            style={shapes.fill}
-          />
+          {isCramped ? (
+            <RoundButton icon="chevron-left" {...back} />
+          ) : (
+            <Button style={shapes.fill} {...back} />
+          )}
           <RoundButton
             icon="replay"
             label={t('learn.replay')}
@@ -102,7 +111,9 @@ export function Walkthrough({
         </View>
       }>
       {!isWide && above}
-      <Card onLayout={event => (boardTop.current = event.nativeEvent.layout.y)}>
+      <Card
+        style={(isWide || !below) && shapes.tall}
+        onLayout={event => (boardTop.current = event.nativeEvent.layout.y)}>
         <Prompt
           question={question}
           highlight={step?.highlight}
@@ -114,7 +125,7 @@ export function Walkthrough({
           maxHeight={height * (isWide ? 0.36 : 0.28)}
         />
       </Card>
-      <Card testID="step">
+      <Card testID="step" style={!isShort && {minHeight: STEP_HEIGHT * zoom}}>
         <Text size="small" tone="inkSoft">
           {counter}
         </Text>

@@ -1,21 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {TECHNIQUES} from '../../techniques/catalogue';
 import type {ScreenProps} from '../../types/routes';
 import {Card} from '../common/Card';
-import {Maths} from '../common/Maths';
 import {Note} from '../common/Note';
 import {Prose} from '../common/Prose';
-import {Well} from '../common/Well';
 import {Header} from '../layout/Header';
 import {Screen} from '../layout/Screen';
-import {PictureView} from './PictureView';
+import {PictureCard} from './PictureCard';
 
 export function WhyScreen({route}: ScreenProps<'Why'>) {
   const {t} = useTranslation();
   const {techniqueId} = route.params;
   const words = `techniques.${techniqueId}` as const;
-  const technique = TECHNIQUES[techniqueId];
-  const picture = technique.picture(technique.example);
 
   return (
     <Screen
@@ -32,14 +27,7 @@ export function WhyScreen({route}: ScreenProps<'Why'>) {
           />
         </>
       }>
-      <Card>
-        <PictureView picture={picture} />
-        <Well>
-          <Maths size="lead" centred>
-            {picture.caption}
-          </Maths>
-        </Well>
-      </Card>
+      <PictureCard techniqueId={techniqueId} />
     </Screen>
   );
 }

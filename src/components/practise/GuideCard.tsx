@@ -5,6 +5,7 @@ import {guidedStep, type Turn} from '../../utils/turn';
 import {BoardView} from '../common/board/BoardView';
 import {Card} from '../common/Card';
 import {Prose} from '../common/Prose';
+import {Newest} from '../common/question/Notes';
 
 interface GuideCardProps {
   turn: Turn;
@@ -31,9 +32,11 @@ export function GuideCard({turn}: GuideCardProps) {
           {stepText(t, done)}
         </Prose>
       ))}
-      <Prose weight="medium" centred>
-        {step ? sentences(t, step.text) : t('practise.finishAlone')}
-      </Prose>
+      <Newest key={shown}>
+        <Prose weight="medium" centred>
+          {step ? sentences(t, step.text) : t('practise.finishAlone')}
+        </Prose>
+      </Newest>
     </Card>
   );
 }

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {times} from '../../utils/lists';
 import type {Turn} from '../../utils/turn';
 import {Card} from '../common/Card';
 import {Text} from '../common/Text';
 import {HintStep} from './HintStep';
+import {Newest} from '../common/question/Notes';
 
 interface HintListProps {
   turn: Turn;
@@ -13,19 +15,22 @@ export function HintList({turn: {question, shown}}: HintListProps) {
   const {t} = useTranslation();
   return (
     shown > 0 && (
-      <Card>
+      <Card style={styles.list}>
         <Text size="small" tone="inkSoft">
           {t('practise.hintCount', {n: shown, total: question.steps.length})}
         </Text>
         {times(shown, index => (
-          <HintStep
-            key={index}
-            question={question}
-            index={index}
-            isLatest={index === shown - 1}
-          />
+          <Newest key={index}>
+            <HintStep
+              question={question}
+              index={index}
+              isLatest={index === shown - 1}
+            />
+          </Newest>
         ))}
       </Card>
     )
   );
 }
+
+const styles = StyleSheet.create({list: {gap: 0}});

@@ -45,7 +45,7 @@ export const HintStep = memo(function Hint({
 });
 
 const styles = StyleSheet.create({
-  earlier: {backgroundColor: 'transparent', paddingVertical: 0},
+  earlier: {backgroundColor: 'transparent'},
   sums: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.l},
   sofar: {flexGrow: 1, textAlign: 'right'},
 });

@@ -8,6 +8,7 @@ import {GuideCard} from './GuideCard';
 import {HintList} from './HintList';
 import {latestNews} from './latestNews';
 import {VerdictNote} from './VerdictNote';
+import {Newest} from '../common/question/Notes';
 
 interface PracticeBodyProps extends Pick<Practice, 'round' | 'entry' | 'on'> {
   /** What the mode itself has to say, above the hints. */
@@ -54,7 +55,7 @@ export function PracticeBody({
           ) : (
             <GuideCard turn={turn} />
           )}
-          {verdict?.kind === 'wrong' && note}
+          {verdict?.kind === 'wrong' && <Newest>{note}</Newest>}
         </>
       }
     />

@@ -10,6 +10,7 @@ import {Frame} from '../layout/Frame';
 import {Header} from '../layout/Header';
 import {PracticeBody} from './PracticeBody';
 import {TrickChoice} from './TrickChoice';
+import {Newest} from '../common/question/Notes';
 
 interface ReviewRunProps {
   items: (() => ReviewItem)[];
@@ -75,11 +76,13 @@ export function ReviewRun({items, onFinish}: ReviewRunProps) {
         on={{...on, hint}}
         isHushed={isChoosing && !round.verdict}>
         {round.extraHints !== undefined && (
-          <TrickChoice
-            question={item.question}
-            chosen={trick?.techniqueId}
-            onChoose={follow}
-          />
+          <Newest>
+            <TrickChoice
+              question={item.question}
+              chosen={trick?.techniqueId}
+              onChoose={follow}
+            />
+          </Newest>
         )}
       </PracticeBody>
     </Frame>

@@ -70,7 +70,7 @@ export function GradedQuiz({
       title={title}
       limitSec={allowedSec}
       questionAt={index => questions[index]!}
-      status={({length}) => (
+      renderStatus={({length}) => (
         <QuestionProgress n={Math.min(length + 1, questions.length)} />
       )}
       onFinish={finish}

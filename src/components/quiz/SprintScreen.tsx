@@ -46,7 +46,7 @@ export function SprintScreen({navigation, route}: ScreenProps<'Sprint'>) {
     navigation.replace('SprintResult', {topic, bestBefore, answers});
   }
 
-  function status(answers: TimedAnswer[]) {
+  function renderStatus(answers: TimedAnswer[]) {
     const right = answers.filter(({entry}, i) =>
       isCorrect(questionAt(i), entry),
     );
@@ -69,7 +69,7 @@ export function SprintScreen({navigation, route}: ScreenProps<'Sprint'>) {
       title={t('sprint.title')}
       limitSec={SPRINT_SEC}
       questionAt={questionAt}
-      status={status}
+      renderStatus={renderStatus}
       onFinish={finish}
     />
   );

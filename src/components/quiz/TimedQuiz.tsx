@@ -23,7 +23,7 @@ interface TimedQuizProps {
   limitSec: number;
   questionAt(index: number): Question;
   /** The line under the header. */
-  status(answers: TimedAnswer[]): ReactNode;
+  renderStatus(answers: TimedAnswer[]): ReactNode;
   onFinish(run: TimedRun): void;
 }
 
@@ -32,7 +32,7 @@ export function TimedQuiz({
   title,
   limitSec,
   questionAt,
-  status,
+  renderStatus,
   onFinish,
 }: TimedQuizProps) {
   const {t} = useTranslation();
@@ -78,7 +78,7 @@ export function TimedQuiz({
   return (
     <Frame>
       {header}
-      {status(answers)}
+      {renderStatus(answers)}
       <QuestionBody
         mode={mode}
         question={question}

@@ -69,7 +69,7 @@ export function Summary({
         footer={canPin && buttons}>
         <Card
           edge="action"
-          style={[shapes.centred, styles.card, isWide && styles.tall]}>
+          style={[shapes.centred, styles.card, isWide && shapes.tall]}>
           <Text size="small" tone="inkSoft" centred>
             {subject}
           </Text>
@@ -91,5 +91,4 @@ export function Summary({
 
 const styles = StyleSheet.create({
   card: {gap: 2},
-  tall: {flexGrow: 1},
 });

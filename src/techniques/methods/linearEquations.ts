@@ -88,8 +88,8 @@ export const linearEquations: Technique<Equation> = {
       sheet.step({text: say('xAlone'), uses: [rest], gives});
       return sheet.finish();
     }
-    const write = (n: number) => `÷ ${writeNumber(n)}`;
-    const by = sheet.put(a, {...xs, row: rest.row, col: 4, write});
+    sheet.badge(a, {row: rest.row, col: 1}, '÷ ');
+    const by = sheet.badge(a, rest, '÷ ');
     sheet.step({
       text: [
         say('undoTimes', {xs: writeXs(a), a: writeNumber(a)}),

@@ -49,7 +49,7 @@ export class Sheet {
 
   /** Pins a small number to the corner of a cell. */
   badge(value: number, {row, col, span}: Cell, sign = '+'): Figure {
-    const write = (n: number) => `${sign}${n}`;
+    const write = (n: number) => sign + writeNumber(n);
     return this.put(value, {
       row,
       col,

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, StyleSheet} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import {DURATIONS} from '../../../config/motion';
 import {RADIUS, SPACE} from '../../../config/scales';
 import type {Entry} from '../../../hooks/useEntry';
@@ -83,7 +83,11 @@ export const EntryBox = memo(function EntryFrame(props: EntryBoxProps) {
   return (
     <Animated.View style={[styles.box, shapes.centred, look]}>
       <Typed {...props} />
-      {isWrong && <Icon name="close-circle" tone="bad" size={20} />}
+      {isWrong ? (
+        <Icon name="close-circle" tone="bad" size={20} />
+      ) : (
+        <View style={[styles.caret, {backgroundColor: palette.action}]} />
+      )}
     </Animated.View>
   );
 });
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: RADIUS.button,
   },
-  typed: {minWidth: SPACE.s},
+  typed: {minWidth: 1},
+  caret: {width: 3, height: '50%', marginLeft: -SPACE.xs, borderRadius: 2},
 });

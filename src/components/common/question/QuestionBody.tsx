@@ -1,6 +1,6 @@
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type ScrollView} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {SPACE} from '../../../config/scales';
 import type {Entry} from '../../../hooks/useEntry';
@@ -15,6 +15,7 @@ import {shapes} from '../surfaces';
 import {Text} from '../Text';
 import {EntryBox} from './EntryBox';
 import {Keypad, type KeypadProps} from './Keypad';
+import {Notes} from './Notes';
 import {Prompt} from './Prompt';
 
 interface QuestionBodyProps extends Pick<KeypadProps, 'mode' | 'isOutOfHints'> {
@@ -22,7 +23,7 @@ interface QuestionBodyProps extends Pick<KeypadProps, 'mode' | 'isOutOfHints'> {
   entry: Entry;
   highlight?: number[];
   ask?: Span[];
-  /** Feedback and hints. They scroll in the space that is left, so no key moves. */
+  /** Feedback and hints, in the modes that have them. */
   notes?: ReactNode;
   on: Partial<Record<ActionKey | 'typed', () => void>>;
 }
@@ -40,7 +41,6 @@ export function QuestionBody({
   const {t} = useTranslation();
   const {onHardwareKey} = useServices();
   const {gap, isWide, isShort, margin, keyHeight} = useLook();
-  const scroll = useRef<ScrollView>(null);
 
   const onKey = useLatestCallback((key: PadKey) => {
     if (key === 'enter' || key === 'hint' || key === 'skip') {
@@ -60,7 +60,7 @@ export function QuestionBody({
       {t(question.instruction)}
     </Text>
   );
-  const scale = Math.min(keyHeight, 80) * (notes ? 1 : 1.15);
+  const scale = keyHeight * (notes ? 1 : 1.15);
   const padding = notes ? (isShort ? SPACE.s : SPACE.m) : gap * 2.4;
 
   return (
@@ -84,16 +84,10 @@ export function QuestionBody({
           <EntryBox entry={entry} ask={ask} height={scale} />
         </Card>
         {notes && (
-          <Scroll
-            ref={scroll}
-            testID="notes"
-            style={shapes.fill}
-            onContentSizeChange={() =>
-              scroll.current?.scrollToEnd({animated: false})
-            }>
+          <Notes>
             {instruction}
             {notes}
-          </Scroll>
+          </Notes>
         )}
       </View>
       <View style={isWide && [shapes.fill, styles.middle]}>
