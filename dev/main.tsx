@@ -12,4 +12,6 @@ if (options.size > 0) {
   Object.assign(services, await trialServices(options));
 }
 
+// A phone has its fonts from the first frame. A page would show blank text.
+await Promise.all([...document.fonts].map(font => font.load()));
 createRoot(root).render(<App services={services} />);

@@ -1,10 +1,11 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {useMemo, type PropsWithChildren} from 'react';
 import {useInterstitials} from '../hooks/useInterstitials';
 import {useLook} from '../hooks/useLook';
 import type {Routes} from '../types/routes';
 import {HomeScreen} from './home/HomeScreen';
+import {CoveredLook} from './layout/CoveredLook';
 import {LearnScreen} from './learn/LearnScreen';
 import {MySumScreen} from './learn/MySumScreen';
 import {WhyScreen} from './learn/WhyScreen';
@@ -25,6 +26,10 @@ import {TechniqueScreen} from './technique/TechniqueScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const layOutScreen = ({children}: PropsWithChildren) => (
+  <CoveredLook>{children}</CoveredLook>
+);
+
 export function Navigator() {
   const {palette, isStill} = useLook();
   const onStateChange = useInterstitials();
@@ -43,6 +48,7 @@ export function Navigator() {
       documentTitle={{enabled: false}}
       onStateChange={onStateChange}>
       <Stack.Navigator
+        screenLayout={layOutScreen}
         screenOptions={{
           headerShown: false,
           animation: isStill ? 'none' : 'default',

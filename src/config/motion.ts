@@ -1,4 +1,5 @@
 export const DURATIONS = {
+  keyLinger: 60,
   press: 90,
   release: 260,
   shake: 360,

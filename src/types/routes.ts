@@ -11,6 +11,7 @@ export interface GivenAnswer {
   sum: Sum;
   /** Empty when there was no answer. */
   entry: string;
+  isRight: boolean;
 }
 
 export interface RunReport {

@@ -7,9 +7,14 @@ import type {Tone} from '../../config/palettes';
 import {FONTS, TEXT_SIZES} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 
+type NamedSize = keyof typeof TEXT_SIZES;
+
+/** Headings step down where a long word would otherwise break in two. */
+const CRAMPED_SIZES: Record<string, NamedSize> = {title: 'lead', lead: 'body'};
+
 export interface TextProps extends NativeProps {
   /** A number is an exact size, for digits that have been fitted to a space. */
-  size?: keyof typeof TEXT_SIZES | number;
+  size?: NamedSize | number;
   weight?: keyof typeof FONTS;
   tone?: Tone;
   centred?: boolean;
@@ -27,7 +32,7 @@ export function Text({
   ...rest
 }: TextProps) {
   const {palette, zoom, textScale, isCramped} = useLook();
-  const fitting = size === 'title' && isCramped ? 'lead' : size;
+  const fitting = (isCramped && !fixed && CRAMPED_SIZES[size]) || size;
   const base =
     typeof fitting === 'number' ? fitting : TEXT_SIZES[fitting] * zoom;
   const font = {

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RoundButton} from '../common/RoundButton';
@@ -15,7 +16,12 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-export function Header({title, subtitle, quitLabel, children}: HeaderProps) {
+export const Header = memo(function TitleBar({
+  title,
+  subtitle,
+  quitLabel,
+  children,
+}: HeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isLong = title.length > (children ? 14 : 22);
@@ -47,4 +53,4 @@ export function Header({title, subtitle, quitLabel, children}: HeaderProps) {
       <SaveWarning />
     </>
   );
-}
+});

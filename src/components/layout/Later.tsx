@@ -4,7 +4,7 @@ interface LaterProps {
   children: ReactNode;
 }
 
-/** Draws what starts out of sight just after the rest of a screen has appeared. */
+/** Draws its children just after the rest of a screen, which need not wait for them. */
 export function Later({children}: LaterProps) {
   return useDeferredValue(children, null);
 }

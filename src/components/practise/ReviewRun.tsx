@@ -4,6 +4,7 @@ import {usePractice, type Round} from '../../hooks/usePractice';
 import type {ReviewItem} from '../../techniques/reviewQuestions';
 import type {Question} from '../../types/questions';
 import type {GivenAnswer} from '../../types/routes';
+import {givenAnswer} from '../../utils/givenAnswer';
 import {startTurn} from '../../utils/turn';
 import {QuestionProgress} from '../common/question/QuestionProgress';
 import {Frame} from '../layout/Frame';
@@ -32,11 +33,7 @@ export function ReviewRun({items, onFinish}: ReviewRunProps) {
   const {round, setRound, entry, on} = usePractice(
     () => roundOf(item),
     ({attempts}) => {
-      const {techniqueId, sum} = item.question;
-      const all = [
-        ...answers,
-        {techniqueId, sum, entry: attempts?.[0]?.answerGiven ?? ''},
-      ];
+      const all = [...answers, givenAnswer(item.question, attempts?.[0])];
       const next = items[all.length]?.();
       if (!next) {
         onFinish(all);

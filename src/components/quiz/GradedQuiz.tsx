@@ -6,6 +6,7 @@ import type {Question} from '../../types/questions';
 import type {DailyPlan, TestRun} from '../../types/records';
 import type {Navigation} from '../../types/routes';
 import {isDailyDone} from '../../utils/daily';
+import {givenAnswer} from '../../utils/givenAnswer';
 import {gradeRun, openRun} from '../../utils/grading';
 import {abandonOpenRuns, beginRun, completeRun} from '../../utils/learner';
 import type {TimedRun} from '../../utils/timedRun';
@@ -53,11 +54,9 @@ export function GradedQuiz({
       run,
       limitSec,
       allowedSec,
-      answers: questions.map((question, i) => ({
-        techniqueId: question.techniqueId,
-        sum: question.sum,
-        entry: attempts[i]!.answerGiven,
-      })),
+      answers: questions.map((question, i) =>
+        givenAnswer(question, attempts[i]),
+      ),
       isNewBest: before !== null && run.stars > before.bestStars,
       isFirstPass: before !== null && run.passed && !before.passed,
       isRetry: run.kind === 'daily' && isDailyDone(runs, date),

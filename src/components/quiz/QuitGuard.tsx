@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialogue} from '../feedback/Dialogue';
 
@@ -13,7 +13,7 @@ interface QuitGuardProps {
 }
 
 /** Asks before any way out of a timed run, Android's Back button included. */
-export const QuitGuard = memo(function Guard({isUp, question}: QuitGuardProps) {
+export function QuitGuard({isUp, question}: QuitGuardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
@@ -38,4 +38,4 @@ export const QuitGuard = memo(function Guard({isUp, question}: QuitGuardProps) {
       ]}
     />
   );
-});
+}

@@ -7,6 +7,7 @@ import {useServices} from '../../hooks/useServices';
 import {sprintQuestions} from '../../techniques/questionSets';
 import type {ScreenProps} from '../../types/routes';
 import {isCorrect} from '../../utils/answerEntry';
+import {givenAnswer} from '../../utils/givenAnswer';
 import {recordSprint} from '../../utils/learner';
 import {mixTechniques} from '../../utils/review';
 import type {TimedAnswer, TimedRun} from '../../utils/timedRun';
@@ -39,10 +40,7 @@ export function SprintScreen({navigation, route}: ScreenProps<'Sprint'>) {
         attempts.filter(({answerGiven}) => answerGiven),
       ),
     );
-    const answers = run.answers.map(({entry}, i) => {
-      const {techniqueId, sum} = questionAt(i);
-      return {techniqueId, sum, entry};
-    });
+    const answers = attempts.map((each, i) => givenAnswer(questionAt(i), each));
     navigation.replace('SprintResult', {topic, bestBefore, answers});
   }
 

@@ -10,6 +10,7 @@ import {ListRow} from '../common/ListRow';
 import {Note} from '../common/Note';
 import {TechniqueRow} from '../common/TechniqueRow';
 import {Header} from '../layout/Header';
+import {LongList} from '../layout/LongList';
 import {Screen} from '../layout/Screen';
 
 export function SprintsScreen({navigation}: ScreenProps<'Sprints'>) {
@@ -29,9 +30,11 @@ export function SprintsScreen({navigation}: ScreenProps<'Sprints'>) {
       second={
         <>
           <Heading>{t('sprint.oneTechnique')}</Heading>
-          {TECHNIQUE_IDS.map(id => (
-            <TechniqueRow key={id} techniqueId={id} {...rowFor(id)} />
-          ))}
+          <LongList>
+            {TECHNIQUE_IDS.map(id => (
+              <TechniqueRow key={id} techniqueId={id} {...rowFor(id)} />
+            ))}
+          </LongList>
         </>
       }>
       <Note

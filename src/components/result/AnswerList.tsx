@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 import {answerText, promptText, spoken} from '../../i18n/questionText';
+import {questionOf} from '../../techniques/questions';
 import {nameSlip} from '../../techniques/slips';
-import type {Navigation} from '../../types/routes';
+import type {GivenAnswer, Navigation} from '../../types/routes';
 import {showEntry} from '../../utils/answerEntry';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
@@ -13,13 +14,12 @@ import {Springy} from '../common/Springy';
 import {shapes} from '../common/surfaces';
 import {Text} from '../common/Text';
 import {Well} from '../common/Well';
-import type {MarkedAnswer} from './markAnswers';
 import {typeset} from '../common/typeset';
 
 const ICON_SIZE = 20;
 
 interface AnswerListProps {
-  answers: MarkedAnswer[];
+  answers: GivenAnswer[];
 }
 
 export function AnswerList({answers}: AnswerListProps) {
@@ -30,8 +30,8 @@ export function AnswerList({answers}: AnswerListProps) {
   const caption = {size: 'small', tone: 'inkSoft', fixed: true} as const;
   const column = [styles.figure, {width: paneWidth * 0.22}];
 
-  function row({question, entry, isRight}: MarkedAnswer, index: number) {
-    const {techniqueId, sum} = question;
+  function row({techniqueId, sum, entry, isRight}: GivenAnswer, index: number) {
+    const question = questionOf(techniqueId, sum);
     const slip = nameSlip(question, entry);
     const nudge = slip && t(`slips.${slip}.nudge`);
     const words = {

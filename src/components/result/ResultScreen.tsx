@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_STARS, PASS_SCORE, QUESTIONS_PER_RUN} from '../../config/rules';
 import {useLearner} from '../../hooks/useLearner';
@@ -11,7 +10,6 @@ import {thirdStarClock, writeClock} from '../../utils/timeLimits';
 import {Text} from '../common/Text';
 import {Highlight} from './Highlight';
 import {LandingStars} from './LandingStars';
-import {markAnswers} from './markAnswers';
 import {Summary} from './Summary';
 
 export function ResultScreen({navigation, route}: ScreenProps<'Result'>) {
@@ -21,7 +19,6 @@ export function ResultScreen({navigation, route}: ScreenProps<'Result'>) {
   const {techniqueId, score, stars, passed} = run;
   const {progress, streak} = useLearner();
   const today = useToday();
-  const marked = useMemo(() => markAnswers(answers), [answers]);
   const following = techniqueId && techniqueAfter(techniqueId);
   const next = following && progress[following].testUnlocked ? following : null;
 
@@ -74,7 +71,7 @@ export function ResultScreen({navigation, route}: ScreenProps<'Result'>) {
       score={`${score}/${QUESTIONS_PER_RUN}`}
       spoken={`${headline}. ${outOf}. ${t('common.stars', {n: stars})}.`}
       isTriumph={passed}
-      answers={marked}
+      answers={answers}
       actions={
         nextTest && passed
           ? [nextTest, retry, leave]

@@ -3,7 +3,6 @@ import type {ScreenProps} from '../../types/routes';
 import {Icon} from '../common/Icon';
 import {Text} from '../common/Text';
 import {Highlight} from './Highlight';
-import {markAnswers} from './markAnswers';
 import {Summary} from './Summary';
 
 export function ReviewSummaryScreen({
@@ -11,11 +10,11 @@ export function ReviewSummaryScreen({
   route,
 }: ScreenProps<'ReviewSummary'>) {
   const {t} = useTranslation();
-  const answers = markAnswers(route.params.answers);
+  const {answers} = route.params;
   const missed = answers.filter(answer => !answer.isRight);
   const score = {n: answers.length - missed.length, total: answers.length};
   const names = new Set(
-    missed.map(({question}) => t(`techniques.${question.techniqueId}.name`)),
+    missed.map(({techniqueId}) => t(`techniques.${techniqueId}.name`)),
   );
 
   return (

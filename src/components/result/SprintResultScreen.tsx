@@ -3,7 +3,6 @@ import type {ScreenProps} from '../../types/routes';
 import {Icon} from '../common/Icon';
 import {Text} from '../common/Text';
 import {Highlight} from './Highlight';
-import {markAnswers} from './markAnswers';
 import {Summary} from './Summary';
 
 export function SprintResultScreen({
@@ -11,8 +10,7 @@ export function SprintResultScreen({
   route,
 }: ScreenProps<'SprintResult'>) {
   const {t} = useTranslation();
-  const {topic, bestBefore} = route.params;
-  const answers = markAnswers(route.params.answers);
+  const {topic, bestBefore, answers} = route.params;
   const n = answers.filter(answer => answer.isRight).length;
   const headline = t(n > bestBefore ? 'result.newBest' : 'sprint.timeUp');
 

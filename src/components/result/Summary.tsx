@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useClips} from '../../hooks/useClips';
 import {useLook} from '../../hooks/useLook';
+import type {GivenAnswer} from '../../types/routes';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
@@ -10,10 +11,10 @@ import {shapes} from '../common/surfaces';
 import {Text} from '../common/Text';
 import {PaperShower} from '../feedback/PaperShower';
 import {SaveWarning} from '../feedback/SaveWarning';
+import {Later} from '../layout/Later';
 import {Screen} from '../layout/Screen';
 import {TapGuard} from '../layout/TapGuard';
 import {AnswerList} from './AnswerList';
-import type {MarkedAnswer} from './markAnswers';
 
 type Action = ComponentProps<typeof Button>;
 
@@ -26,7 +27,7 @@ interface SummaryProps {
   /** What a screen reader is told on arrival. */
   spoken: string;
   isTriumph: boolean;
-  answers: MarkedAnswer[];
+  answers: GivenAnswer[];
   /** The first is the main one. */
   actions: [Action, ...Action[]];
   children: ReactNode;
@@ -65,7 +66,13 @@ export function Summary({
     <TapGuard>
       <Screen
         header={<SaveWarning />}
-        second={answers.length > 0 && <AnswerList answers={answers} />}
+        second={
+          answers.length > 0 && (
+            <Later>
+              <AnswerList answers={answers} />
+            </Later>
+          )
+        }
         footer={canPin && buttons}>
         <Card
           edge="action"
@@ -84,7 +91,7 @@ export function Summary({
         </Card>
         {!canPin && buttons}
       </Screen>
-      {isTriumph && <PaperShower />}
+      <Later>{isTriumph && <PaperShower />}</Later>
     </TapGuard>
   );
 }

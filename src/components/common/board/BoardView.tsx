@@ -9,7 +9,7 @@ import type {Question} from '../../../types/questions';
 import {CARD_INSET} from '../Card';
 import {BoardLinks} from './BoardLinks';
 import {BoardTile} from './BoardTile';
-import {castOf} from './choreography';
+import {castOf, isActing} from './choreography';
 import {layOut} from './geometry';
 
 interface BoardViewProps {
@@ -61,8 +61,8 @@ export function BoardView({
       )}
       {castOf(boards[shown - 1] ?? board, board).map(actor => (
         <BoardTile
-          // A view that the native driver has moved keeps that pose, so each step gets its own.
-          key={`${shown} ${actor.key}`}
+          // A view keeps the pose that the native driver gave it, so it acts once.
+          key={isActing(actor) ? `${shown} ${actor.key}` : actor.key}
           actor={actor}
           geometry={geometry}
           timeline={timeline}

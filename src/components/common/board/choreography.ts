@@ -14,6 +14,9 @@ export interface Actor {
   leaves?: Period;
 }
 
+export const isActing = ({journey, appears, leaves}: Actor) =>
+  Boolean(journey ?? appears ?? leaves);
+
 const SETTING_OFF: Period = [0, 0.1];
 const LANDING: Period = [0.72, 0.92];
 

@@ -4,11 +4,14 @@ import {
   Pressable,
   StyleSheet,
   useAnimatedValue,
+  type GestureResponderEvent,
   type View,
 } from 'react-native';
 import type {IconName} from '../../../config/icons';
+import {DURATIONS} from '../../../config/motion';
 import {BORDER, RADIUS} from '../../../config/scales';
 import {useLook} from '../../../hooks/useLook';
+import {useServices} from '../../../hooks/useServices';
 import type {PadKey} from '../../../types/keys';
 import {fontToFit} from '../../../utils/sizes';
 import {Icon} from '../Icon';
@@ -17,6 +20,10 @@ import {Text} from '../Text';
 import type {Fingers, TouchTarget} from './fingers';
 
 const PRESSED_SHADE = 0.22;
+
+/** For a mouse, a keyboard or a screen reader. A finger has acted already. */
+const unlessFinger = (act: () => void) => (event?: GestureResponderEvent) =>
+  event?.nativeEvent.changedTouches || act();
 
 export interface KeyProps {
   name: PadKey;
@@ -40,6 +47,7 @@ export const Key = memo(function PadButton({
   onKey,
 }: KeyProps) {
   const {palette, keyHeight, paneWidth, zoom} = useLook();
+  const {nativeDriver} = useServices();
   const view = useRef<View>(null);
   const shade = useAnimatedValue(0);
   const target = useMemo<TouchTarget>(
@@ -55,9 +63,16 @@ export const Key = memo(function PadButton({
         shade.setValue(PRESSED_SHADE);
         onKey(name);
       },
-      release: () => shade.setValue(0),
+      // It lingers, or a tap that lands and lifts within one frame would not show.
+      release: () =>
+        Animated.timing(shade, {
+          toValue: 0,
+          delay: DURATIONS.keyLinger,
+          duration: 0,
+          useNativeDriver: nativeDriver,
+        }).start(),
     }),
-    [shade, name, onKey],
+    [shade, name, onKey, nativeDriver],
   );
   useEffect(() => fingers.register(target), [fingers, target]);
 
@@ -73,10 +88,9 @@ export const Key = memo(function PadButton({
       onTouchStart={event => fingers.land(event, target)}
       onTouchEnd={fingers.lift}
       onTouchCancel={fingers.lift}
-      onPressIn={() => shade.setValue(PRESSED_SHADE)}
-      onPressOut={target.release}
-      // For a mouse, a keyboard or a screen reader. A finger has acted already.
-      onPress={event => event?.nativeEvent.changedTouches || onKey(name)}
+      onPressIn={unlessFinger(() => shade.setValue(PRESSED_SHADE))}
+      onPressOut={unlessFinger(target.release)}
+      onPress={unlessFinger(() => onKey(name))}
       style={[
         shapes.raised,
         shapes.centred,
