@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import which from 'which';
 
 export const executablePath =
@@ -8,3 +9,10 @@ export const PHONE = {
   hasTouch: true,
   isMobile: true,
 };
+
+/** The topmost control whose name starts like this. */
+export function controlNamed(page: Page, name: string) {
+  return page
+    .locator(`:is(button, [role=radio])[aria-label^="${name}"]:visible`)
+    .last();
+}

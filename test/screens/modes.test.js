@@ -133,6 +133,12 @@ test('Up next marks one technique', async () => {
   ).toEqual(['technique-row-4']);
 });
 
+test('Up next also heads the list once its row starts out of sight', async () => {
+  await launch({storage: storageAfter(passes(11))});
+  await press('Up next');
+  expect(screen.getByText('Technique 12 of 16')).toBeOnTheScreen();
+});
+
 test('a milestone is celebrated once, and never during a question', async () => {
   const phone = await launch({
     storage: storageAfter(recordAttempts(times(99, () => attempt()))),

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {BORDER, RADIUS, SPACE} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 import {Icon} from './Icon';
+import {Prose} from './Prose';
 import {Springy, type SpringyProps} from './Springy';
 import {shapes, surface} from './surfaces';
 import {Text} from './Text';
@@ -43,9 +44,9 @@ export function ListRow({
         {title}
       </Text>
       {detail !== undefined && (
-        <Text size="small" tone={isMain ? 'onAction' : 'inkSoft'}>
+        <Prose size="small" tone={isMain ? 'onAction' : 'inkSoft'}>
           {detail}
-        </Text>
+        </Prose>
       )}
     </View>
   );

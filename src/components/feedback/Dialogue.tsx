@@ -1,7 +1,7 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {SCRIM} from '../../config/palettes';
-import {SPACE} from '../../config/scales';
+import {RADIUS, SPACE} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
@@ -39,7 +39,7 @@ export function Dialogue({
       onRequestClose={onClose}>
       <View style={[styles.scrim, shapes.centred]}>
         <Card style={[styles.card, size]}>
-          <Scroll>
+          <Scroll style={styles.scroll} contentContainerStyle={styles.words}>
             <Text role="heading" size="lead" weight="bold" centred>
               {title}
             </Text>
@@ -56,4 +56,7 @@ export function Dialogue({
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: SCRIM},
   card: {padding: SPACE.l, gap: SPACE.l},
+  // Keeps the focus ring clear of the words.
+  scroll: {margin: -SPACE.s, borderRadius: RADIUS.well},
+  words: {padding: SPACE.s},
 });

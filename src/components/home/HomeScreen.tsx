@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {useLearner} from '../../hooks/useLearner';
-import {useLook} from '../../hooks/useLook';
 import {useObserved} from '../../hooks/useObserved';
 import {useServices} from '../../hooks/useServices';
 import {useToday} from '../../hooks/useToday';
@@ -20,7 +19,6 @@ import {UpNextCard} from './UpNextCard';
 export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
   const {store} = useServices();
-  const {isWide} = useLook();
   const learner = useLearner();
   const today = useToday();
   const isUnread = useObserved(store, state => state.access === 'unreadable');
@@ -44,7 +42,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
         onPress={() => navigation.navigate('Daily')}
       />
       <ModeButtons dueCount={dueTechniques(learner, today).length} />
-      {isWide && <UpNextCard progress={learner.progress} />}
+      <UpNextCard progress={learner.progress} />
     </Screen>
   );
 }
