@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {DateKey} from '../types/records';
 
-export const NO_FIGURE = '–';
+const NO_FIGURE = '–';
 
 // The names come from the locale files: Hermes builds an Intl formatter through
 // the system, which is slow enough to be seen at launch.

@@ -10,8 +10,8 @@ import {Badge} from './Badge';
 import {Card, CARD_INSET} from './Card';
 import {Heading} from './Heading';
 import {Maths} from './Maths';
-import {shapes} from './surfaces';
 import {Prose} from './Prose';
+import {shapes} from './surfaces';
 import {Well} from './Well';
 
 const ROOMY_HEIGHT = 800;

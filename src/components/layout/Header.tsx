@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RoundButton} from '../common/RoundButton';

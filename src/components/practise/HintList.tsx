@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {times} from '../../utils/lists';
 import type {Turn} from '../../utils/turn';
 import {Card} from '../common/Card';
+import {Newest} from '../common/question/Notes';
 import {Text} from '../common/Text';
 import {HintStep} from './HintStep';
-import {Newest} from '../common/question/Notes';
 
 interface HintListProps {
   turn: Turn;

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Practice} from '../../hooks/usePractice';
 import {guidedStep} from '../../utils/turn';
+import {Newest} from '../common/question/Notes';
 import {QuestionBody} from '../common/question/QuestionBody';
 import {GuideCard} from './GuideCard';
 import {HintList} from './HintList';
 import {latestNews} from './latestNews';
 import {VerdictNote} from './VerdictNote';
-import {Newest} from '../common/question/Notes';
 
 interface PracticeBodyProps extends Pick<Practice, 'round' | 'entry' | 'on'> {
   /** What the mode itself has to say, above the hints. */

@@ -6,12 +6,12 @@ import type {Question} from '../../types/questions';
 import type {GivenAnswer} from '../../types/routes';
 import {givenAnswer} from '../../utils/givenAnswer';
 import {startTurn} from '../../utils/turn';
+import {Newest} from '../common/question/Notes';
 import {QuestionProgress} from '../common/question/QuestionProgress';
 import {Frame} from '../layout/Frame';
 import {Header} from '../layout/Header';
 import {PracticeBody} from './PracticeBody';
 import {TrickChoice} from './TrickChoice';
-import {Newest} from '../common/question/Notes';
 
 interface ReviewRunProps {
   items: (() => ReviewItem)[];

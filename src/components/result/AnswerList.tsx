@@ -13,8 +13,8 @@ import {Icon} from '../common/Icon';
 import {Springy} from '../common/Springy';
 import {shapes} from '../common/surfaces';
 import {Text} from '../common/Text';
-import {Well} from '../common/Well';
 import {typeset} from '../common/typeset';
+import {Well} from '../common/Well';
 
 const ICON_SIZE = 20;
 

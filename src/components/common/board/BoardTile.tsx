@@ -6,9 +6,9 @@ import {useLook} from '../../../hooks/useLook';
 import {keyframes} from '../../../hooks/useTimeline';
 import {shapes} from '../surfaces';
 import {Text} from '../Text';
+import {typeset} from '../typeset';
 import type {Actor, Period} from './choreography';
 import type {Geometry} from './geometry';
-import {typeset} from '../typeset';
 
 interface BoardTileProps {
   actor: Actor;
