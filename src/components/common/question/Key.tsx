@@ -23,7 +23,7 @@ const PRESSED_SHADE = 0.22;
 
 /** For a mouse, a keyboard or a screen reader. A finger has acted already. */
 const unlessFinger = (act: () => void) => (event?: GestureResponderEvent) =>
-  event?.nativeEvent.changedTouches || act();
+  event?.nativeEvent?.changedTouches || act();
 
 export interface KeyProps {
   name: PadKey;
