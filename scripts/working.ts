@@ -55,7 +55,13 @@ function readArguments() {
   const [id, ...sums] = positionals;
   return {
     sums,
-    id: v.parse(v.picklist(TECHNIQUE_IDS, `Unknown technique: ${id}`), id),
+    id: v.parse(
+      v.picklist(
+        TECHNIQUE_IDS,
+        id ? `Unknown technique: ${id}` : 'Name a technique.',
+      ),
+      id,
+    ),
     level: v.parse(
       v.picklist(LEVELS, `Unknown level: ${values.level}`),
       values.level,
