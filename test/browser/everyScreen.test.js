@@ -7,6 +7,10 @@ const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 async function faultsOnTour(page, options, faultsHere) {
   const faults = [];
   await tour(page, options, async name => {
+    // Long lists follow a screen's first frame. This task waits behind them.
+    await page.evaluate(() =>
+      window.scheduler.postTask(() => {}, {priority: 'background'}),
+    );
     faults.push(...(await faultsHere()).map(fault => `${name}: ${fault}`));
   });
   return faults;

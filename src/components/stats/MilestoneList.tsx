@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useLook} from '../../hooks/useLook';
 import type {Learner} from '../../types/records';
 import {milestonesOf} from '../../utils/milestones';
 import {Card} from '../common/Card';
@@ -13,6 +14,7 @@ interface MilestoneListProps {
 
 export function MilestoneList({learner}: MilestoneListProps) {
   const {t} = useTranslation();
+  const {isCramped} = useLook();
   return (
     <Card title={t('milestones.title')}>
       {milestonesOf(learner).map(({id, count, goal, reached}) => {
@@ -27,13 +29,13 @@ export function MilestoneList({learner}: MilestoneListProps) {
             accessible
             role="group"
             aria-label={`${name}, ${how}, ${state}`}
-            style={shapes.row}>
+            style={!isCramped && shapes.row}>
             <Icon
               name={reached ? 'trophy' : 'trophy-outline'}
               tone={reached ? 'star' : 'inkSoft'}
               size={28}
             />
-            <View style={shapes.fill}>
+            <View style={!isCramped && shapes.fill}>
               <Text weight="medium">{name}</Text>
               <Text size="small" tone="inkSoft">
                 {how}
