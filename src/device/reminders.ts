@@ -8,6 +8,7 @@ import notifee, {
 import moment from 'moment';
 import {Linking, Platform} from 'react-native';
 import type {ReminderDetails, Reminders} from '../types/services';
+import {createQueue} from '../utils/queue';
 
 /** Of the channel and of the notification, so that scheduling replaces it. */
 const ID = 'daily-reminder';
@@ -71,12 +72,7 @@ async function schedule(time: string, details: ReminderDetails) {
 }
 
 // Scheduling takes several calls, and a quick cancel must not overtake it.
-let latest: Promise<unknown> = Promise.resolve();
-function inTurn<T>(job: () => Promise<T>): Promise<T> {
-  const done = latest.then(job, job);
-  latest = done;
-  return done;
-}
+const inTurn = createQueue();
 
 export const notifeeReminders: Reminders = {
   requestPermission: async () => isAllowed(await notifee.requestPermission()),

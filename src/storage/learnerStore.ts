@@ -8,6 +8,7 @@ import {
 } from '../utils/learner';
 import {recordOf} from '../utils/lists';
 import {observable, type Observable} from '../utils/observable';
+import {createQueue} from '../utils/queue';
 import {
   COLLECTIONS,
   damagedKey,
@@ -60,12 +61,7 @@ export function createLearnerStore(
   let resetsWaiting = 0;
 
   // Storage keeps no order between calls, so only one is ever in flight.
-  let queue: Promise<unknown> = Promise.resolve();
-  function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const done = queue.then(job);
-    queue = done;
-    return done;
-  }
+  const enqueue = createQueue();
 
   async function read(triesLeft: number): Promise<void> {
     if (get().access === 'open') {

@@ -1,5 +1,10 @@
+/** With zeros in front, to fill so many places. */
+export function writePadded(n: number, places: number): string {
+  return `${n}`.padStart(places, '0');
+}
+
 export function digitsOf(n: number, length = 1): number[] {
-  return [...`${n}`.padStart(length, '0')].map(Number);
+  return [...writePadded(n, length)].map(Number);
 }
 
 export function digitCount(n: number): number {

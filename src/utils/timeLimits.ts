@@ -7,6 +7,7 @@ import {
 } from '../config/rules';
 import type {TechniqueId} from '../types/curriculum';
 import type {Settings} from '../types/records';
+import {total} from './lists';
 
 export function testLimitSec(id: TechniqueId): number {
   return LONGER_TIME_LIMITS_SEC[id] ?? DEFAULT_TIME_LIMIT_SEC;
@@ -14,11 +15,8 @@ export function testLimitSec(id: TechniqueId): number {
 
 /** Each question brings its share of its own technique's limit. */
 export function runLimitSec(questions: {techniqueId: TechniqueId}[]): number {
-  const total = questions.reduce(
-    (sum, {techniqueId}) => sum + testLimitSec(techniqueId),
-    0,
-  );
-  return total / QUESTIONS_PER_RUN;
+  const limits = questions.map(({techniqueId}) => testLimitSec(techniqueId));
+  return total(limits) / QUESTIONS_PER_RUN;
 }
 
 export function thirdStarLimitMs(limitSec: number): number {

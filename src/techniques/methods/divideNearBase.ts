@@ -1,7 +1,7 @@
 import type {Division} from '../../types/sums';
 import type {Ink} from '../../types/text';
 import {times} from '../../utils/lists';
-import {digitCount, digitsOf} from '../digits';
+import {digitCount, writePadded} from '../digits';
 import {drawUntil} from '../drawing';
 import {division, fitDivision} from '../sums';
 import type {Technique} from '../technique';
@@ -75,7 +75,7 @@ function work(sum: Division) {
     ...part,
     col: 2,
     digits: digits.slice(-places),
-    write: n => digitsOf(n, places).join(''),
+    write: n => writePadded(n, places),
   });
   let quotient = sheet.put(lots.value, QUOTIENT);
   sheet.step({

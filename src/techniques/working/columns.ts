@@ -1,7 +1,7 @@
 import type {Cell} from '../../types/board';
 import type {Ink} from '../../types/text';
 import {times} from '../../utils/lists';
-import {digitCount, digitsOf, valueOfColumns} from '../digits';
+import {digitCount, digitsOf, valueOfColumns, writePadded} from '../digits';
 import type {SlipAnswers} from '../technique';
 import {maths, say, type Figure, type FigureStyle} from './maths';
 import type {Sheet} from './sheet';
@@ -31,7 +31,7 @@ export function layDigits(
       sheet.put(0, {...styleAt(i), ink: 'carry'}),
     );
     if (missing > 0) {
-      const padded = digitsOf(n, length).join('');
+      const padded = writePadded(n, length);
       sheet.step({
         text: say('padFront', {n, length, padded}),
         uses: [...zeros, ...digits],
@@ -64,7 +64,7 @@ export function carryLeft(
   full: Figure,
   places: number,
 ): [Figure, Figure] {
-  const write = (n: number) => digitsOf(n, places).join('');
+  const write = (n: number) => writePadded(n, places);
   const carry = sheet.badge(Math.floor(full.value / 10 ** places), left);
   const kept = sheet.put(full.value % 10 ** places, {...full, write});
   const raised = sheet.put(left.value + carry.value, left);

@@ -15,11 +15,14 @@ function pairsFor<T>(column: number, top: T[], bottom: T[]): [T, T][] {
   });
 }
 
-export function crossColumns({a, b}: Product, length: number): number[] {
-  const [top, bottom] = [digitsOf(a, length), digitsOf(b, length)];
-  return times(2 * length - 1, column =>
+function columnTotals(top: number[], bottom: number[]): number[] {
+  return times(2 * top.length - 1, column =>
     total(pairsFor(column, top, bottom).map(([x, y]) => x * y)),
   );
+}
+
+export function crossColumns({a, b}: Product, length: number): number[] {
+  return columnTotals(digitsOf(a, length), digitsOf(b, length));
 }
 
 /** Writes one number above the other. The result works any one column. */
@@ -52,9 +55,7 @@ export function crosswisePicture({a, b}: Product): Picture {
     size: 4 - i,
     label: `${part}`,
   });
-  const diagonals = times(2 * across.length - 1, column =>
-    total(pairsFor(column, across, down).map(([x, y]) => x * y)),
-  );
+  const diagonals = columnTotals(across, down);
   return {
     kind: 'area',
     caption: `${diagonals.join(' + ')} = ${a * b}`,

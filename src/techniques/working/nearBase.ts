@@ -1,7 +1,7 @@
 import type {Picture} from '../../types/pictures';
 import type {Working} from '../../types/questions';
 import type {Product} from '../../types/sums';
-import {digitCount, digitsOf, trailingZeros} from '../digits';
+import {digitCount, trailingZeros, writePadded} from '../digits';
 import type {SlipAnswers} from '../technique';
 import {carryLeft, laySlots, readOff} from './columns';
 import {maths, say, type Figure} from './maths';
@@ -62,7 +62,7 @@ function fitRight(sheet: Sheet, left: Figure, right: Figure, base: number) {
   if (digitCount(right.value) === places) {
     return [left, right];
   }
-  const write = (n: number) => digitsOf(n, places).join('');
+  const write = (n: number) => writePadded(n, places);
   const padded = sheet.put(right.value, {...RIGHT, write});
   const {value: n} = right;
   sheet.step({
