@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {SPACE} from '../../config/scales';
 import {useLook} from '../../hooks/useLook';
 import type {Learner} from '../../types/records';
 import {milestonesOf} from '../../utils/milestones';
@@ -16,7 +17,7 @@ export function MilestoneList({learner}: MilestoneListProps) {
   const {t} = useTranslation();
   const {isCramped} = useLook();
   return (
-    <Card title={t('milestones.title')}>
+    <Card title={t('milestones.title')} style={isCramped && {gap: SPACE.xl}}>
       {milestonesOf(learner).map(({id, count, goal, reached}) => {
         const name = t(`milestones.${id}.name`);
         const how = t(`milestones.${id}.how`);

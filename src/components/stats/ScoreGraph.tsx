@@ -23,7 +23,7 @@ export function ScoreGraph({runs, today}: ScoreGraphProps) {
   const {t} = useTranslation();
   const {palette, paneWidth, zoom} = useLook();
   const days = dailyScores(runs, today, DAYS);
-  const width = paneWidth - CARD_INSET;
+  const width = (paneWidth - CARD_INSET) / zoom;
   const height = Math.min(width * 0.45, 240);
   const xOf = (day: number) =>
     PAD.left + (day * (width - PAD.left - PAD.right)) / (DAYS - 1);
@@ -43,7 +43,7 @@ export function ScoreGraph({runs, today}: ScoreGraphProps) {
   const font = {
     fill: palette.inkSoft,
     fontFamily: FONTS.regular,
-    fontSize: TEXT_SIZES.small * zoom,
+    fontSize: TEXT_SIZES.small,
   };
   const pen = {
     stroke: palette.action,
@@ -61,7 +61,10 @@ export function ScoreGraph({runs, today}: ScoreGraphProps) {
         aria-label={[t('stats.graph'), ...played.map(day => day.told)].join(
           '. ',
         )}>
-        <Svg width={width} height={height}>
+        <Svg
+          width={width * zoom}
+          height={height * zoom}
+          viewBox={`0 0 ${width} ${height}`}>
           <Path
             d={MARKS.map(n => `M${PAD.left} ${yOf(n)}H${xOf(DAYS - 1)}`).join(
               '',
